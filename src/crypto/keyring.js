@@ -1,0 +1,23 @@
+import { KinleafError } from '../domain/errors.js'
+
+const VAULT_KEY_VERSION = 1
+
+/**
+ * Holds the keys of each scope. A `collectionId` of null is the user's vault.
+ * @param {{ userId: string, vaultKey: CryptoKey }} options
+ */
+export function createKeyring ({ userId, vaultKey }) {
+  const keysByScope = new Map([[null, new Map([[VAULT_KEY_VERSION, vaultKey]])]])
+
+  function getKey (collectionId, keyVersion) {
+    const key = keysByScope.get(collectionId)?.get(keyVersion)
+    if (!key) throw new KinleafError('key_unavailable', `keyVersion ${keyVersion} is not available for collectionId ${collectionId}`)
+    return key
+  }
+
+  return {
+    getKey,
+    getCurrentKeyVersion: (collectionId) => Math.max(0, ...keysByScope.get(collectionId)?.keys() ?? []),
+    getScopeName: (collectionId) => collectionId === null ? `vault:${userId}` : `collection:${collectionId}`
+  }
+}

@@ -1,0 +1,31 @@
+import { KinleafError } from '../errors.js'
+import { memory } from './memory.js'
+import { person } from './person.js'
+import { personNote } from './personNote.js'
+import { setting } from './setting.js'
+
+/**
+ * @typedef {object} EntityDefinition
+ * @property {import('zod').ZodType} schema Loose, so that fields written by a later release survive an edit.
+ * @property {string[]} [referenceFields] The fields that the server sees. All others are encrypted.
+ * @property {boolean} [keepsOtherVersions] Whether the loser of a conflict is offered back to the user.
+ * @property {(fields: object) => string | null} [getParentId] Indexed; see `parentId` in `records.list`.
+ * @property {(fields: object) => string} [getSortKey] Indexed; the order of `records.list`.
+ */
+
+/** @type {Record<string, EntityDefinition>} */
+export const ENTITIES = {
+  memory,
+  person,
+  personNote,
+  setting
+}
+
+/** Returns `fields` with defaults applied. Throws `invalid_fields`, with a message per field in `fieldErrors`. */
+export function parseFields (entity, fields) {
+  if (!Object.hasOwn(ENTITIES, entity)) throw new KinleafError('unknown_entity', `entity ${entity} is not defined`)
+  const result = ENTITIES[entity].schema.safeParse(fields)
+  if (result.success) return result.data
+  const fieldErrors = Object.fromEntries(result.error.issues.map((issue) => [issue.path[0], issue.message]))
+  throw new KinleafError('invalid_fields', `${entity} has invalid fields: ${Object.keys(fieldErrors)}`, { fieldErrors })
+}

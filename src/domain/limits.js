@@ -1,0 +1,3 @@
+export const MAX_NAME_LENGTH = 200
+export const MAX_TEXT_LENGTH = 100_000
+export const MAX_QUERY_LENGTH = 200
