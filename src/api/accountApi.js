@@ -1,0 +1,25 @@
+/** @typedef {import('./schema.d.ts').User} User */
+
+export function createAccountApi (http) {
+  return {
+    requestEmailCode: (email) => http.post('/auth/email/code', { email }),
+
+    /** @returns {Promise<import('./schema.d.ts').SignInResult>} */
+    verifyEmailCode: ({ email, code, deviceName }) => http.post('/auth/email/verify', { email, code, deviceName }),
+
+    signOut: () => http.post('/auth/sign-out', {}),
+
+    /** @returns {Promise<User>} */
+    getUser: () => http.get('/account'),
+
+    /** @returns {Promise<User>} */
+    updateUser: ({ displayName }) => http.patch('/account', { displayName }),
+
+    /**
+     * Rejects with `keys_exist` if the account already has keys.
+     * @param {import('./schema.d.ts').AccountKeys} keys
+     * @returns {Promise<User>}
+     */
+    createKeys: (keys) => http.post('/account/keys', keys)
+  }
+}

@@ -1,0 +1,46 @@
+import { selectMemoryIdsOfPerson } from '../../storage/memoryPeople.js'
+
+/**
+ * A Memory record, with those of its people who exist.
+ * @typedef {import('../../storage/recordQueries.js').LibraryRecord & { people: import('../people/peopleService.js').Person[] }} Memory
+ */
+
+export function createMemoriesService ({ database, records, people, clock, createId }) {
+  /** @returns {Promise<Memory[]>} */
+  async function createMemories (memoryRecords) {
+    const personIds = [...new Set(memoryRecords.flatMap((record) => record.personIds))]
+    const peopleById = new Map((await people.getPeople(personIds)).map((person) => [person.id, person]))
+    return memoryRecords.map((record) => ({ ...record, people: record.personIds.map((id) => peopleById.get(id)).filter(Boolean) }))
+  }
+
+  const getMemories = async (ids) => createMemories(await records.getMany('memory', ids))
+
+  return {
+    getMemories,
+    getMemory: async (id) => (await getMemories([id]))[0] ?? null,
+    countMemories: () => records.count('memory'),
+
+    /** Returns memories newest first, undated last. @param {{ limit?: number, offset?: number }} [page] */
+    listMemories: async (page) => createMemories(await records.list('memory', { ...page, isDescending: true })),
+
+    listMemoriesOfPerson: async (personId, page) => getMemories(await selectMemoryIdsOfPerson(database, personId, page)),
+
+    /**
+     * Creates a memory, or updates `originalMemory` with the values that differ from it.
+     * A memory that was deleted meanwhile is created again, so nothing typed is lost.
+     * @param {{ type: string, title: string, body: string, date: string | null, personIds: string[] }} values
+     * @param {Memory} [originalMemory]
+     * @returns {Promise<string>} The memory's id. Rejects with `invalid_fields`.
+     */
+    async saveMemory (values, originalMemory) {
+      const isUpdate = originalMemory && await records.get('memory', originalMemory.id)
+      const edit = isUpdate
+        ? { id: originalMemory.id, fields: values, baseFields: originalMemory }
+        : { id: createId(), fields: { ...values, createdAt: clock.getCurrentTime() } }
+      await records.commit([{ entity: 'memory', ...edit }])
+      return edit.id
+    },
+
+    deleteMemory: (id) => records.commit([{ entity: 'memory', id, isDeleted: true }])
+  }
+}

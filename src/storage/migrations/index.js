@@ -1,0 +1,6 @@
+import { records } from './records.js'
+
+/** Applied in order, each once. A released migration never changes: append another. */
+export const MIGRATIONS = [
+  records
+]

@@ -1,0 +1,59 @@
+import { dequal } from 'dequal'
+import { insertOtherVersions } from '../storage/otherVersions.js'
+import { acknowledgeRows, getRowKey, selectRows } from '../storage/recordRows.js'
+import { convertToRow, decryptServerRecord, storeServerRecords } from './serverRecords.js'
+
+async function decryptResult (context, op, result) {
+  const decrypt = (serverRecord) => serverRecord && decryptServerRecord(context, serverRecord)
+  return { ...result, op, replaced: await decrypt(result.replaced), current: await decrypt(result.current) }
+}
+
+/** The server's row lost to this op, or this op was its next version. */
+function resolveApplied ({ op, version, replaced, current }, localRow) {
+  const hasLoser = replaced && !replaced.error && !dequal(replaced.fields, localRow.fields)
+  return {
+    acknowledgement: { ...op, version },
+    otherVersion: hasLoser && { ...convertToRow(replaced, localRow), reason: localRow.fields ? 'conflict' : 'deleted' },
+    serverRecord: current
+  }
+}
+
+/** This op lost to the server's row, or was refused. */
+function resolveRejected ({ op, current, error }, localRow) {
+  // A later local edit includes this one, and gets its own answer.
+  if (localRow.updatedAt !== op.updatedAt) return {}
+  const reason = error?.code ?? (current.fields === null ? 'deleted' : 'conflict')
+  return {
+    // Without a version, the row is older than any server record, so `current` replaces it.
+    acknowledgement: { ...op, version: null },
+    otherVersion: !dequal(current?.fields, localRow.fields) && { ...localRow, reason },
+    serverRecord: current,
+    removedRow: !current && { ...localRow, fields: null, isPending: false }
+  }
+}
+
+/** Safe to repeat: the app can stop between this transaction and clearing the queue. */
+async function storeResults (context, transaction, results) {
+  const localRows = await selectRows(transaction, results.map((result) => result.op))
+  const resolutions = results.map((result) => {
+    const localRow = localRows.get(getRowKey(result.op))
+    if (!localRow?.isPending) return {}
+    return result.status === 'applied' ? resolveApplied(result, localRow) : resolveRejected(result, localRow)
+  })
+  const collectValues = (name) => resolutions.map((resolution) => resolution[name]).filter(Boolean)
+  await acknowledgeRows(transaction, collectValues('acknowledgement'))
+  await insertOtherVersions(transaction, collectValues('otherVersion'))
+  await storeServerRecords(context, transaction, collectValues('serverRecord'))
+  await context.records.writeRows(transaction, collectValues('removedRow'))
+}
+
+/** Pushes batches until no row is pending. Calls `onProgress` after each. */
+export async function pushChanges (context, { queue, onProgress }) {
+  for (let ops = await queue.getOps(); ops.length > 0; ops = await queue.getOps()) {
+    const response = await context.api.sync.pushOps(ops)
+    const results = await Promise.all(ops.map((op, index) => decryptResult(context, op, response.results[index])))
+    await context.database.transaction((transaction) => storeResults(context, transaction, results))
+    await queue.clearOps()
+    await onProgress()
+  }
+}
