@@ -1,0 +1,38 @@
+import { createAccountService } from '../../src/services/account/accountService.js'
+import { createNodeAdapters } from '../adapters/nodeAdapters.js'
+import { DEMO_PEOPLE } from './people.js'
+import { seedFamily } from './seedFamily.js'
+
+export const DEMO_PASSPHRASE = 'forty roses by the lake'
+
+/** The first account holds the family. */
+export const DEMO_LOGINS = [
+  { email: 'maja@example.org', displayName: 'Maja Lind' },
+  { email: 'nils@example.org', displayName: 'Nils Lind' },
+  { email: 'rosa@example.org', displayName: 'Rosa Lind' }
+]
+
+async function createDemoAccount (server, { email, displayName }) {
+  const account = createAccountService(createNodeAdapters({ network: { apiUrl: server.url } }), { startsBackgroundWork: false })
+  await account.requestCode(email)
+  await account.signIn(email, await server.getLatestCode(email))
+  await account.setDisplayName(displayName)
+  await account.createKeys(DEMO_PASSPHRASE)
+  return account
+}
+
+/**
+ * Creates the demo accounts through the app's own services, so their data is encrypted like anyone's.
+ * @param {{ url: string, getLatestCode: (email: string) => string | Promise<string> }} server
+ */
+export async function seedDemo (server) {
+  const accounts = await Promise.all(DEMO_LOGINS.map((login) => createDemoAccount(server, login)))
+  const [maja, nils, rosa] = accounts.map((account) => account.getState().library)
+
+  await seedFamily(maja)
+  await nils.people.savePerson({ name: DEMO_PEOPLE.nils.name, birthDate: DEMO_PEOPLE.nils.birthDate, isSelf: true })
+  await rosa.people.savePerson({ name: DEMO_PEOPLE.rosa.name, birthDate: DEMO_PEOPLE.rosa.birthDate, isSelf: true })
+
+  for (const library of [maja, nils, rosa]) await library.sync.synchronize()
+  for (const account of accounts) await account.close()
+}
