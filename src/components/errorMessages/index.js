@@ -1,0 +1,16 @@
+import { ACCOUNT_MESSAGES } from './account.js'
+import { GENERAL_MESSAGES } from './general.js'
+
+const FALLBACK_MESSAGE = 'Something went wrong. Please try again.'
+
+/** One file per feature maps its error codes to a sentence, or to a function of the error that returns one. */
+const MESSAGES_BY_CODE = {
+  ...GENERAL_MESSAGES,
+  ...ACCOUNT_MESSAGES
+}
+
+/** Returns the user's words for `error.code`. The error's own message is for developers and is never shown. */
+export function getErrorMessage (error) {
+  const message = MESSAGES_BY_CODE[error?.code] ?? FALLBACK_MESSAGE
+  return typeof message === 'function' ? message(error) : message
+}
