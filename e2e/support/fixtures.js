@@ -1,0 +1,38 @@
+import { test as baseTest } from '@playwright/test'
+import { startDevServer } from '../../server/dev/startDevServer.js'
+import { startPreviewServer } from './previewServer.js'
+
+export { expect } from '@playwright/test'
+
+export const test = baseTest.extend({
+  /** The real server on a temporary database: `{ url, databaseUrl, getLatestCode(email), getLog() }`. A worker's tests share it. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+  server: [async ({}, use) => {
+    const logLines = []
+    const server = await startDevServer({ onLog: (line) => logLines.push(line) })
+    await use({ ...server, getLog: () => logLines.join('') })
+    await server.close()
+  }, { scope: 'worker' }],
+
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+  previewUrl: [async ({}, use) => {
+    const previewServer = await startPreviewServer()
+    await use(previewServer.url)
+    await previewServer.close()
+  }, { scope: 'worker' }],
+
+  /**
+   * `openDevice(contextOptions?)` returns the `{ context, page }` of a new device with empty storage.
+   * The page is blank until `page.goto('/')`, so a test can first set its clock or listen to its requests.
+   */
+  openDevice: async ({ browser, server, previewUrl }, use) => {
+    const contexts = []
+    await use(async (contextOptions) => {
+      const context = await browser.newContext({ baseURL: previewUrl, ...contextOptions })
+      contexts.push(context)
+      await context.addInitScript((apiUrl) => { globalThis.kinleafPreview = { ...globalThis.kinleafPreview, apiUrl } }, server.url)
+      return { context, page: await context.newPage() }
+    })
+    await Promise.all(contexts.map((context) => context.close()))
+  }
+})

@@ -1,0 +1,9 @@
+/** An op that is repeated after this period is answered `superseded`, with its own record as `current`. */
+const OP_RESULT_RETENTION_DAYS = 30
+
+export async function pruneExpiredRows (pool) {
+  await pool.query('DELETE FROM applied_batch WHERE created_at < now() - make_interval(days => $1)', [OP_RESULT_RETENTION_DAYS])
+  await pool.query('DELETE FROM email_code WHERE expires_at < now()')
+  await pool.query('DELETE FROM session WHERE expires_at < now()')
+  await pool.query('DELETE FROM rate_limit WHERE expires_at < now()')
+}

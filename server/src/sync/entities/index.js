@@ -1,0 +1,33 @@
+import { memory } from './memory.js'
+import { person } from './person.js'
+import { personNote } from './personNote.js'
+import { setting } from './setting.js'
+
+/**
+ * @typedef {object} EntityDefinition
+ * @property {object} referencesSchema The JSON schema of the cleartext `references`.
+ * @property {boolean} [isVaultOnly] Whether a record is refused in a collection.
+ * @property {(context: { client: import('pg').PoolClient, userId: string, ops: object[] }) => Promise<Rule>} [loadRule]
+ *   Called once per batch with this entity's ops, inside the transaction and after the scopes are locked.
+ */
+
+/**
+ * Called in batch order for each write of the entity that passed every other check. The write is applied unless the
+ * rule returns a refusal, so a rule can keep its own state current across a batch.
+ * @callback Rule
+ * @param {{ record: object, storedRecord?: object }} write Both are SyncRecords; `record.deletedAt` is set for a deletion.
+ * @returns {Refusal | undefined}
+ */
+
+/** @typedef {{ statusCode: number, code: string, message: string }} Refusal */
+
+/**
+ * The synced entities by wire name. Each needs a migration that adds its partition of the `record` table.
+ * @type {Record<string, EntityDefinition>}
+ */
+export const ENTITIES = {
+  memory,
+  person,
+  personNote,
+  setting
+}

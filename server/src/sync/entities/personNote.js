@@ -1,0 +1,7 @@
+import { defineObject } from '../../schemas/common.js'
+
+/** @type {import('./index.js').EntityDefinition} */
+export const personNote = {
+  referencesSchema: defineObject({}),
+  isVaultOnly: true
+}

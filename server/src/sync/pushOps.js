@@ -1,0 +1,54 @@
+import { runTransaction } from '../database/pool.js'
+import { ENTITIES } from './entities/index.js'
+import { insertAppliedResults, selectAppliedResults } from './opResults.js'
+import { getRecordKey, selectRecords, upsertRecords } from './records.js'
+import { isSuperseded, resolveOps } from './resolveOps.js'
+import { lockScopes, selectMemberIds, selectRoles, updateScopeVersions } from './scopes.js'
+import { validateOp } from './validateOp.js'
+
+const listDistinctCollectionIds = (items) => [...new Set(items.map((item) => item.collectionId))]
+
+async function loadRules (client, userId, ops) {
+  const rules = new Map()
+  for (const [entity, { loadRule }] of Object.entries(ENTITIES)) {
+    if (!loadRule) continue
+    const entityOps = ops.filter((op) => op.entity === entity && !validateOp(op))
+    if (entityOps.length > 0) rules.set(entity, await loadRule({ client, userId, ops: entityOps }))
+  }
+  return rules
+}
+
+/** @returns {Promise<import('./resolveOps.js').BatchState>} */
+async function loadBatchState (client, userId, ops) {
+  const scopeIds = listDistinctCollectionIds(ops).map((collectionId) => collectionId ?? userId)
+  const versions = await lockScopes(client, userId, scopeIds)
+  // Read after the lock, so that a member who was removed while this request waited is refused.
+  const roles = await selectRoles(client, userId, [...versions.keys()].filter((scopeId) => scopeId !== userId))
+  const records = await selectRecords(client, ops)
+  // An op that was applied before is now superseded, so no other op can be a repetition.
+  const supersededOps = ops.filter((op) => isSuperseded(op, records.get(getRecordKey(op))))
+  const appliedResults = await selectAppliedResults(client, userId, supersededOps.map((op) => op.opId))
+  return { userId, versions, roles, records, appliedResults, rules: await loadRules(client, userId, ops) }
+}
+
+/** Applies `ops` inside the caller's transaction. The number of statements does not depend on the number of ops. */
+export async function applyOps (client, userId, ops) {
+  const state = await loadBatchState(client, userId, ops)
+  const { results, changedRecords, newResults } = resolveOps(state, ops)
+  if (changedRecords.length > 0) {
+    await upsertRecords(client, changedRecords)
+    await updateScopeVersions(client, state.versions)
+    await insertAppliedResults(client, userId, newResults)
+  }
+  return { results, changedRecords }
+}
+
+/** Commits `ops`, tells the devices of each changed scope to pull, and returns one result per op. */
+export async function pushOps ({ pool, realtime }, userId, ops) {
+  const { results, changedRecords } = await runTransaction(pool, (client) => applyOps(client, userId, ops))
+  for (const collectionId of listDistinctCollectionIds(changedRecords)) {
+    const userIds = collectionId === null ? [userId] : await selectMemberIds(pool, collectionId)
+    realtime.emitToUsers(userIds, 'sync:changed', { collectionId })
+  }
+  return results
+}
