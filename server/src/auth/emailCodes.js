@@ -2,8 +2,8 @@ import { createHmac, randomInt } from 'node:crypto'
 import { ApiError } from '../errors.js'
 
 export const CODE_LENGTH = 6
-const CODE_LIFETIME_MINUTES = 10
-const MAX_ATTEMPT_COUNT = 5
+export const CODE_LIFETIME_MINUTES = 10
+export const MAX_ATTEMPT_COUNT = 5
 
 /** Keyed, because a plain hash of six digits is reversed by trying them all. */
 const hashCode = (config, email, code) => createHmac('sha256', config.codeSecret).update(`${email}:${code}`).digest()

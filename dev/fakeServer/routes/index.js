@@ -1,0 +1,10 @@
+import { createAccountRoutes } from './account.js'
+import { createAuthRoutes } from './auth.js'
+import { createSyncRoutes } from './sync.js'
+
+/** @type {((server: { state: object, realtime: object }) => import('../transport.js').Route[])[]} */
+export const ROUTE_GROUPS = [
+  createAccountRoutes,
+  createAuthRoutes,
+  createSyncRoutes
+]

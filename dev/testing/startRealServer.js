@@ -1,0 +1,41 @@
+import { fork } from 'node:child_process'
+import { once } from 'node:events'
+import { resolve } from 'node:path'
+import pLimit from 'p-limit'
+
+// Jest runs in the repository root and has no import.meta.
+const ENTRY_PATH = resolve('server/dev/childProcess.js')
+
+/**
+ * Starts the real server on a temporary database, in a child process because Jest cannot load its ES module dependencies.
+ * @returns {Promise<{ url: string, databaseUrl: string, getLatestCode: (email: string) => Promise<string>, getLog: () => Promise<string>, close: () => Promise<void> }>}
+ */
+export async function startRealServer () {
+  const child = fork(ENTRY_PATH, { execArgv: [] })
+  const exitPromise = once(child, 'exit')
+  const enqueue = pLimit(1)
+
+  async function receiveMessage () {
+    const [message] = await Promise.race([
+      once(child, 'message'),
+      exitPromise.then(([exitCode]) => { throw new Error(`${ENTRY_PATH} exited with code ${exitCode}; see its output above`) })
+    ])
+    return message
+  }
+
+  const callMethod = (methodName, argument) => enqueue(async () => {
+    child.send({ methodName, argument })
+    return (await receiveMessage()).value
+  })
+
+  return {
+    ...await receiveMessage(),
+    getLatestCode: (email) => callMethod('getLatestCode', email),
+    getLog: () => callMethod('getLog'),
+
+    async close () {
+      if (child.connected) child.disconnect()
+      await exitPromise
+    }
+  }
+}
