@@ -1,6 +1,8 @@
 import { records } from './records.js'
+import { search } from './search.js'
 
 /** Applied in order, each once. A released migration never changes: append another. */
 export const MIGRATIONS = [
-  records
+  records,
+  search
 ]

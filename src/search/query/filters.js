@@ -1,0 +1,39 @@
+import { getPersonFacet, getTagFacet, getTypeFacet, getYearRangeFacets } from '../facets.js'
+import { matchAnyFacet } from './matchExpression.js'
+
+/**
+ * @typedef {object} SearchFilters
+ * @property {'person' | 'memory'} [kind]
+ * @property {string} [personId] Memories of this person.
+ * @property {string} [type] Memories of this type.
+ * @property {string} [tag] People with this tag, and their memories.
+ * @property {{ first: number, last: number }} [years] Memories of these years, and people who were born or died in them.
+ */
+
+async function selectTaggedPersonIds (database, tag) {
+  const rows = await database.all(
+    'SELECT id FROM search_person CROSS JOIN search_document ON sort_key = search_person.rowid WHERE search_person MATCH ?',
+    [matchAnyFacet([getTagFacet(tag)])]
+  )
+  return rows.map((row) => row.id)
+}
+
+/**
+ * @param {SearchFilters} filters
+ * @returns {Promise<{ kind: 'person' | 'memory', filterExpressions: string[] }[]>} The kinds that can pass `filters`, in screen order.
+ */
+export async function resolveFilters (database, { kind, personId, type, tag, years }) {
+  const yearFacets = years && getYearRangeFacets(years.first, years.last)
+  const facetListsByKind = {
+    person: personId || type ? [[]] : [tag && [getTagFacet(tag)], yearFacets],
+    memory: [
+      personId && [getPersonFacet(personId)],
+      type && [getTypeFacet(type)],
+      tag && (await selectTaggedPersonIds(database, tag)).map(getPersonFacet),
+      yearFacets
+    ]
+  }
+  return Object.entries(facetListsByKind)
+    .filter(([listKind, facetLists]) => (!kind || kind === listKind) && !facetLists.some((facets) => facets?.length === 0))
+    .map(([listKind, facetLists]) => ({ kind: listKind, filterExpressions: facetLists.filter(Boolean).map(matchAnyFacet) }))
+}

@@ -1,0 +1,48 @@
+import { getMemoryTitle } from '../../domain/memoryText.js'
+import { getMemoryFields, getParticipantFields, getPersonFields } from '../../search/fields.js'
+import { describeMatch } from '../../search/results/describeMatch.js'
+import { createPatterns } from '../../search/results/highlights.js'
+import { loadSourceContents } from '../../search/sources/index.js'
+
+/**
+ * @typedef {import('../../search/query/runQuery.js').Hit & import('../../search/results/describeMatch.js').MatchDescription & {
+ *   person?: import('../people/peopleService.js').Person, memory?: import('../memories/memoriesService.js').Memory
+ * }} SearchResult
+ */
+
+const RESULT_KINDS = {
+  person: {
+    loadRecords: (library, ids) => library.people.getPeople(ids),
+    getTitle: (person) => person.name,
+    getFields: getPersonFields
+  },
+  memory: {
+    loadRecords: (library, ids) => library.memories.getMemories(ids),
+    getTitle: getMemoryTitle,
+    getFields: (memory) => [...memory.people.flatMap(getParticipantFields), ...getMemoryFields(memory)]
+  }
+}
+
+/**
+ * Loads the records of `hits` and highlights them. A record that was deleted since the query is left out.
+ * @returns {Promise<SearchResult[]>}
+ */
+export async function loadResults (library, { hits, query, correctedQuery }) {
+  const exactPatterns = createPatterns(query.clauses)
+  const approximatePatterns = correctedQuery && createPatterns(correctedQuery.clauses)
+  const resultsByHit = new Map()
+  for (const [kind, { loadRecords, getTitle, getFields }] of Object.entries(RESULT_KINDS)) {
+    const hitsById = new Map(hits.filter((hit) => hit.kind === kind).map((hit) => [hit.id, hit]))
+    const ids = [...hitsById.keys()]
+    const [records, contentsById] = await Promise.all([loadRecords(library, ids), loadSourceContents(library.database, kind, ids)])
+    for (const record of records) {
+      const hit = hitsById.get(record.id)
+      const description = describeMatch(
+        { title: getTitle(record), isName: kind === 'person', getFields: () => [...getFields(record), ...contentsById.get(record.id).fields] },
+        hit.isApproximate ? approximatePatterns : exactPatterns
+      )
+      resultsByHit.set(hit, { ...hit, ...description, [kind]: record })
+    }
+  }
+  return hits.flatMap((hit) => resultsByHit.get(hit) ?? [])
+}
