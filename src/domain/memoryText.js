@@ -1,8 +1,10 @@
+import removeMarkdown from 'remove-markdown'
 import { getFirstName } from './personRules.js'
 
 export const MEMORY_TYPE_LABELS = { moment: 'Moment', meal: 'Meal', meeting: 'Meeting', event: 'Event', photo: 'Photo' }
 
 const MAX_LISTED_NAME_COUNT = 3
+const EXCERPT_SOURCE_LENGTH = 400
 
 /**
  * Formats "Rosa, Erik and you", or "Rosa, Erik and 4 others".
@@ -21,4 +23,15 @@ export function getMemoryTitle ({ title, type, people }) {
   const otherPeople = people.filter((person) => !person.isSelf)
   const typeLabel = MEMORY_TYPE_LABELS[type]
   return otherPeople.length > 0 ? `${typeLabel} with ${formatPeopleNames(otherPeople)}` : typeLabel
+}
+
+/** Returns the start of a Markdown body as one line of plain text. */
+export function getExcerpt (body) {
+  return removeMarkdown(body.slice(0, EXCERPT_SOURCE_LENGTH)).replace(/\s+/g, ' ').trim()
+}
+
+/** Returns one line to go under the title: the start of the story, who was there, or the type. */
+export function getMemorySummary ({ title, body, type, people }) {
+  const hasCompany = title !== '' && people.some((person) => !person.isSelf)
+  return getExcerpt(body) || (hasCompany ? `With ${formatPeopleNames(people)}` : MEMORY_TYPE_LABELS[type])
 }

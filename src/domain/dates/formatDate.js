@@ -1,5 +1,6 @@
-import { getDateParts } from './calendarDate.js'
+import { getDateParts, isExactDate } from './calendarDate.js'
 import { MONTH_NAMES, isMonthFirstLocale } from './dateLocale.js'
+import { countDaysBetween, getWeekdayName } from './dayArithmetic.js'
 
 const YEAR_PREFIXES = { about: 'c. ', before: 'bef. ', after: 'aft. ' }
 
@@ -17,6 +18,15 @@ export function formatDate (date, { locale, includeYear = true } = {}) {
     ? [monthName, year ? `${day},` : day, year]
     : [day, monthName, year]
   return [qualifier, ...words].filter(Boolean).join(' ')
+}
+
+/** Formats a date of the past week as "Today", "Yesterday" or "Last Sunday", null as "Undated", and any other as `formatDate` does. */
+export function formatRecentDate (date, today, options) {
+  if (!date) return 'Undated'
+  const dayCount = isExactDate(date) ? countDaysBetween(date, today) : -1
+  if (dayCount === 0) return 'Today'
+  if (dayCount === 1) return 'Yesterday'
+  return dayCount > 1 && dayCount < 7 ? `Last ${getWeekdayName(date)}` : formatDate(date, options)
 }
 
 /** Formats the year alone: "1950", "c. 1890". Returns '' for a date without a year. */

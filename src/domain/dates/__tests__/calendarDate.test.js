@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process'
 import { getAge, getAnniversaryDate, getDateSortKey } from '../calendarDate.js'
-import { formatDate, formatLifeYears } from '../formatDate.js'
+import { formatDate, formatLifeYears, formatRecentDate } from '../formatDate.js'
 
 /** Jest cannot change its own time zone, so the expression runs in a child process. */
 function evaluateInTimeZone (timeZone, expression) {
@@ -53,4 +53,15 @@ test.each([
   [{ birthDate: '--03-12' }, '']
 ])('formats the life years of %j as "%s"', (person, expectedText) => {
   expect(formatLifeYears(person)).toBe(expectedText)
+})
+
+test.each([
+  ['2027-03-12', 'Today'],
+  ['2027-03-11', 'Yesterday'],
+  ['2027-03-07', 'Last Sunday'],
+  ['2027-03-05', '5 March 2027'],
+  ['2027-03', 'March 2027'],
+  [null, 'Undated']
+])('formats %s as "%s" on 12 March 2027', (date, expectedText) => {
+  expect(formatRecentDate(date, '2027-03-12', { locale: 'en-GB' })).toBe(expectedText)
 })

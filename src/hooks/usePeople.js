@@ -1,0 +1,31 @@
+import { PERSON_TOPICS } from './topics.js'
+import { useLibraryPages } from './useLibraryPages.js'
+import { useLibraryQuery } from './useLibraryQuery.js'
+
+export function usePerson (id) {
+  return useLibraryQuery({ key: ['person', id], topics: PERSON_TOPICS, load: ({ people }) => id && people.getPerson(id) })
+}
+
+export function usePeopleByIds (ids) {
+  return useLibraryQuery({ key: ['peopleByIds', ids], topics: PERSON_TOPICS, load: ({ people }) => people.getPeople(ids), keepPrevious: true })
+}
+
+export function useSelfPerson () {
+  return useLibraryQuery({ key: ['selfPerson'], topics: PERSON_TOPICS, load: ({ people }) => people.getSelfPerson() })
+}
+
+export function useRecentPeople (limit) {
+  return useLibraryQuery({ key: ['recentPeople', limit], topics: ['memory', ...PERSON_TOPICS], load: ({ people }) => people.listRecentPeople(limit) })
+}
+
+/** Pages through everyone from A to Z or, given a `queryText`, through its matches in rank order. */
+export function usePeoplePages (queryText) {
+  return useLibraryPages({
+    key: ['peoplePages', queryText.trim()],
+    topics: PERSON_TOPICS,
+    keepPrevious: true,
+    load: async ({ people, search }, { offset, limit }) => queryText.trim()
+      ? (await search.searchPeople(queryText, { limit: offset + limit })).slice(offset)
+      : people.listPeople({ offset, limit })
+  })
+}
