@@ -49,5 +49,7 @@ export default [
     }
   },
   { ...reactHooks.configs.flat.recommended, files: ['app/**', 'src/**'] },
+  // The rule refuses a library's own names, such as `field.onChange`, and names that say what a function does.
+  { rules: { 'react/jsx-handler-names': 'off' } },
   { files: TEST_FILES, languageOptions: { globals: Object.fromEntries(JEST_GLOBAL_NAMES.map((name) => [name, 'readonly'])) } }
 ]
