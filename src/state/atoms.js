@@ -1,4 +1,5 @@
 import { atom } from 'jotai'
+import { atomWithReset } from 'jotai/utils'
 
 /** `light`, `dark` or `auto`. Change it through `useThemeMode`, which also stores it. */
 export const themeModeAtom = atom('auto')
@@ -9,4 +10,4 @@ export const isQuickCaptureOpenAtom = atom(false)
 export const confirmationAtom = atom(null)
 
 /** The last menu of `useActionMenu`. It keeps its content while the sheet slides out. */
-export const actionMenuAtom = atom({ isOpen: false, actions: [] })
+export const actionMenuAtom = atomWithReset({ isOpen: false, actions: [] })

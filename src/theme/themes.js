@@ -1,4 +1,5 @@
 import { DARK_AVATAR_TINTS, DARK_COLORS, LIGHT_AVATAR_TINTS, LIGHT_COLORS } from './colors.js'
+import { DARK_LANDSCAPE, LIGHT_LANDSCAPE } from './illustration.js'
 import { FONTS, TYPOGRAPHY } from './typography.js'
 
 const SHARED_TOKENS = {
@@ -17,6 +18,7 @@ export const LIGHT_THEME = {
   isDark: false,
   colors: LIGHT_COLORS,
   avatarTints: LIGHT_AVATAR_TINTS,
+  landscape: LIGHT_LANDSCAPE,
   shadows: {
     card: '0 1px 4px rgba(74, 50, 34, 0.06)',
     floating: '0 6px 16px rgba(74, 50, 34, 0.18)',
@@ -29,6 +31,7 @@ export const DARK_THEME = {
   isDark: true,
   colors: DARK_COLORS,
   avatarTints: DARK_AVATAR_TINTS,
+  landscape: DARK_LANDSCAPE,
   shadows: {
     card: '0 1px 4px rgba(0, 0, 0, 0.2)',
     floating: '0 6px 16px rgba(0, 0, 0, 0.45)',

@@ -1,7 +1,9 @@
 import { useNavigation } from 'expo-router'
 import { View } from 'react-native'
 import { useGoBack } from '../../hooks/useGoBack.js'
+import { useLibrary } from '../../hooks/useLibrary.js'
 import { useStyles } from '../../theme/index.js'
+import { SyncBanner } from '../sync/SyncBanner.js'
 import { IconButton } from './IconButton.js'
 import { Text } from './Text.js'
 
@@ -19,22 +21,27 @@ const LEADING_BUTTONS = {
  * @param {'back' | 'close' | 'menu' | null} [props.leading] `close` for an editor, `menu` for a tab or a drawer screen.
  * @param {() => void} [props.onLeadingPress] Replaces going back.
  * @param {import('react').ReactNode} [props.trailing] One or two IconButtons.
+ * @param {boolean} [props.hasSyncBanner] false on a screen that shows the sync state itself.
  */
-export function Header ({ title, children, leading = 'back', onLeadingPress, trailing }) {
+export function Header ({ title, children, leading = 'back', onLeadingPress, trailing, hasSyncBanner = true }) {
   const styles = useStyles(createStyles)
   const navigation = useNavigation()
+  const library = useLibrary()
   const goBack = useGoBack()
   const handleLeadingPress = onLeadingPress ?? (leading === 'menu' ? () => navigation.openDrawer() : goBack)
   return (
-    <View style={styles.header}>
-      <View style={styles.side}>
-        {leading && <IconButton {...LEADING_BUTTONS[leading]} onPress={handleLeadingPress} />}
+    <>
+      <View style={styles.header}>
+        <View style={styles.side}>
+          {leading && <IconButton {...LEADING_BUTTONS[leading]} onPress={handleLeadingPress} />}
+        </View>
+        <View style={styles.center}>
+          {children ?? (Boolean(title) && <Text role='heading' variant='heading' numberOfLines={1} maxFontSizeMultiplier={1.5}>{title}</Text>)}
+        </View>
+        <View style={[styles.side, styles.trailing]}>{trailing}</View>
       </View>
-      <View style={styles.center}>
-        {children ?? (Boolean(title) && <Text role='heading' variant='heading' numberOfLines={1} maxFontSizeMultiplier={1.5}>{title}</Text>)}
-      </View>
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
-    </View>
+      {library && hasSyncBanner && <SyncBanner />}
+    </>
   )
 }
 

@@ -1,0 +1,3 @@
+import Settings from '../../src/screens/Settings/index.js'
+
+export default Settings

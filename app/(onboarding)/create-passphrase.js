@@ -1,0 +1,3 @@
+import CreatePassphrase from '../../src/screens/CreatePassphrase/index.js'
+
+export default CreatePassphrase

@@ -1,0 +1,3 @@
+import SignIn from '../../src/screens/SignIn/index.js'
+
+export default SignIn

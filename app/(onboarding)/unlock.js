@@ -1,0 +1,3 @@
+import Unlock from '../../src/screens/Unlock/index.js'
+
+export default Unlock

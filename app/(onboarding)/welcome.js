@@ -1,0 +1,3 @@
+import Welcome from '../../src/screens/Welcome/index.js'
+
+export default Welcome

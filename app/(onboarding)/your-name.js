@@ -1,0 +1,3 @@
+import YourName from '../../src/screens/YourName/index.js'
+
+export default YourName

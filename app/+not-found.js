@@ -1,0 +1,3 @@
+import NotFound from '../src/screens/NotFound/index.js'
+
+export default NotFound

@@ -1,0 +1,3 @@
+import ProfileEditor from '../../src/screens/ProfileEditor/index.js'
+
+export default ProfileEditor

@@ -1,0 +1,3 @@
+import RenewSession from '../src/screens/RenewSession/index.js'
+
+export default RenewSession

@@ -1,0 +1,3 @@
+import SyncQueue from '../src/screens/SyncQueue/index.js'
+
+export default SyncQueue

@@ -1,0 +1,11 @@
+export function createBrowserConnectivity () {
+  return {
+    subscribeToConnectivity (listener) {
+      const controller = new AbortController()
+      const reportState = () => listener(navigator.onLine)
+      for (const eventName of ['online', 'offline']) window.addEventListener(eventName, reportState, { signal: controller.signal })
+      reportState()
+      return () => controller.abort()
+    }
+  }
+}

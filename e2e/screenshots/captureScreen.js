@@ -1,0 +1,27 @@
+const COLOR_SCHEMES = ['dark', 'light']
+
+/** `SCREENSHOT_VIEWPORT=360x640` checks another phone size. Its pictures go to a directory of that name. */
+const viewportName = process.env.SCREENSHOT_VIEWPORT
+const outputDirectory = viewportName ? `screenshots/${viewportName}` : 'screenshots'
+
+/** Resolves when two pictures in a row are equal, or at the last attempt for a screen with a spinner. */
+async function captureStableImage (page, path) {
+  let previousImage
+  for (let attempt = 0; attempt < 6; attempt++) {
+    const image = await page.screenshot({ path, animations: 'disabled' })
+    if (previousImage?.equals(image)) return
+    previousImage = image
+  }
+}
+
+/** Writes `<name>-light.png` and `<name>-dark.png`. The app's theme mode must be Auto, which is the default. */
+export async function captureScreen (page, name) {
+  if (viewportName) {
+    const [width, height] = viewportName.split('x').map(Number)
+    await page.setViewportSize({ width, height })
+  }
+  for (const colorScheme of COLOR_SCHEMES) {
+    await page.emulateMedia({ colorScheme })
+    await captureStableImage(page, `${outputDirectory}/${name}-${colorScheme}.png`)
+  }
+}

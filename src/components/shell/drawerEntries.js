@@ -1,0 +1,6 @@
+/** The drawer, from top to bottom. `routeName` is a file in app/(main)/, and `icon` has an `-outline` twin. */
+export const DRAWER_ENTRIES = [
+  { routeName: '(tabs)', href: '/', label: 'Home', icon: 'home' },
+  { routeName: 'memories', href: '/memories', label: 'Memories', icon: 'albums' },
+  { routeName: 'settings', href: '/settings', label: 'Settings', icon: 'settings' }
+]

@@ -1,0 +1,16 @@
+import { Header, Screen } from '../../components/ui/index.js'
+import { AppearanceSection } from './sections/AppearanceSection.js'
+import { ProfileSection } from './sections/ProfileSection.js'
+import { SignOutSection } from './sections/SignOutSection.js'
+import { SyncSection } from './sections/SyncSection.js'
+
+export default function Settings () {
+  return (
+    <Screen isScrollable header={<Header leading='menu' title='Settings' />}>
+      <ProfileSection />
+      <AppearanceSection />
+      <SyncSection />
+      <SignOutSection />
+    </Screen>
+  )
+}
