@@ -1,0 +1,3 @@
+import Home from '../../../src/screens/Home/index.js'
+
+export default Home

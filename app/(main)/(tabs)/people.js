@@ -1,0 +1,3 @@
+import People from '../../../src/screens/People/index.js'
+
+export default People

@@ -1,0 +1,3 @@
+import Memories from '../../src/screens/Memories/index.js'
+
+export default Memories

@@ -1,0 +1,3 @@
+import MemoryDetail from '../../../src/screens/MemoryDetail/index.js'
+
+export default MemoryDetail

@@ -1,0 +1,3 @@
+import MemoryEditor from '../../src/screens/MemoryEditor/index.js'
+
+export default MemoryEditor

@@ -1,0 +1,3 @@
+import PersonEditor from '../../../src/screens/PersonEditor/index.js'
+
+export default PersonEditor

@@ -1,0 +1,60 @@
+import { useRouter } from 'expo-router'
+import { ScrollView } from 'react-native'
+import { SyncStatusPill } from '../../components/sync/SyncStatusPill.js'
+import { EmptyState, Header, QueryBoundary, Screen, SkeletonRows } from '../../components/ui/index.js'
+import { getFirstName } from '../../domain/personRules.js'
+import { useAccountState, useLibraryQuery, useSyncState } from '../../hooks/index.js'
+import { useTheme } from '../../theme/index.js'
+import { DayHeading } from './components/DayHeading.js'
+import { ProfileButton } from './components/ProfileButton.js'
+import { RecentMemories } from './components/RecentMemories.js'
+import { RecentPeople } from './components/RecentPeople.js'
+
+async function isLibraryEmpty ({ records }) {
+  const firstRecords = await Promise.all(['person', 'memory'].map((entity) => records.list(entity, { limit: 1 })))
+  return firstRecords.flat().length === 0
+}
+
+export default function Home () {
+  const { user } = useAccountState()
+  const { sizes } = useTheme()
+  const query = useLibraryQuery({ key: ['isLibraryEmpty'], topics: ['person', 'memory'], load: isLibraryEmpty })
+  const firstName = getFirstName(user.displayName)
+  return (
+    <Screen header={<Header leading='menu' trailing={<ProfileButton />}><SyncStatusPill /></Header>}>
+      <QueryBoundary query={query}>
+        {(isEmpty) => isEmpty
+          ? <EmptyHome firstName={firstName} />
+          : (
+            <ScrollView contentContainerStyle={{ paddingBottom: sizes.tabScreenInset }}>
+              <DayHeading title={`Hello, ${firstName}`} />
+              <RecentPeople />
+              <RecentMemories />
+            </ScrollView>
+            )}
+      </QueryBoundary>
+    </Screen>
+  )
+}
+
+function EmptyHome ({ firstName }) {
+  const router = useRouter()
+  const { hasSynced, phase } = useSyncState()
+  // On a second device the library is empty only until the first page arrives.
+  const isAwaitingFirstSync = !hasSynced && phase === 'syncing'
+  return (
+    <>
+      <DayHeading title={`Welcome, ${firstName}`} />
+      {isAwaitingFirstSync
+        ? <SkeletonRows />
+        : (
+          <EmptyState
+            icon='leaf'
+            title='Add your first person'
+            message='Start with someone you never want to forget a story about.'
+            action={{ label: 'Add a person', onPress: () => router.push('/person/new') }}
+          />
+          )}
+    </>
+  )
+}

@@ -1,0 +1,43 @@
+import { useLocalSearchParams, useRouter } from 'expo-router'
+import { useState } from 'react'
+import { View } from 'react-native'
+import { MissingRecord } from '../../components/MissingRecord.js'
+import { Header, IconButton, QueryBoundary, Screen, SegmentedControl } from '../../components/ui/index.js'
+import { usePerson } from '../../hooks/usePeople.js'
+import { useTheme } from '../../theme/index.js'
+import { AboutTab } from './components/AboutTab.js'
+import { PersonSummary, PersonSummarySkeleton } from './components/PersonSummary.js'
+import { TimelineTab } from './components/TimelineTab.js'
+
+/** Each tab is a scrolling view that receives `person`, and the `header` to put at its top. */
+const TABS = [
+  { value: 'timeline', label: 'Timeline', Content: TimelineTab },
+  { value: 'about', label: 'About', Content: AboutTab }
+]
+
+export default function PersonDetail () {
+  const router = useRouter()
+  const { id } = useLocalSearchParams()
+  const query = usePerson(id)
+  const editButton = query.data && <IconButton icon='create-outline' label='Edit person' onPress={() => router.push(`/person/${id}/edit`)} />
+  return (
+    <Screen header={<Header trailing={editButton} />}>
+      <QueryBoundary query={query} skeleton={<PersonSummarySkeleton />}>
+        {(person) => person ? <PersonTabs person={person} /> : <MissingRecord noun='person' />}
+      </QueryBoundary>
+    </Screen>
+  )
+}
+
+function PersonTabs ({ person }) {
+  const { spacing } = useTheme()
+  const [tabName, setTabName] = useState('timeline')
+  const { Content } = TABS.find((tab) => tab.value === tabName)
+  const header = (
+    <View style={{ gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg }}>
+      <PersonSummary person={person} />
+      <SegmentedControl role='tab' label='Sections' options={TABS} value={tabName} onChange={setTabName} />
+    </View>
+  )
+  return <Content person={person} header={header} />
+}
