@@ -21,7 +21,7 @@ export default function Home () {
   const query = useLibraryQuery({ key: ['isLibraryEmpty'], topics: ['person', 'memory'], load: isLibraryEmpty })
   const firstName = getFirstName(user.displayName)
   return (
-    <Screen header={<Header leading='menu' trailing={<ProfileButton />}><SyncStatusPill /></Header>}>
+    <Screen header={<Header leading='menu' trailing={<ProfileButton />}><SyncStatusPill isLibraryEmpty={query.data} /></Header>}>
       <QueryBoundary query={query}>
         {(isEmpty) => isEmpty
           ? <EmptyHome firstName={firstName} />
