@@ -14,6 +14,8 @@ const createPhoneProject = (displayName, preset) => ({
   displayName,
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   testMatch: [UI_TEST_PATTERN],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpPhoneTests.js'],
   transform: preset.transform,
   transformIgnorePatterns: getIgnorePatterns([...ES_MODULE_PACKAGES, ...NATIVE_PACKAGES])
 })
