@@ -12,6 +12,9 @@
 
       /* A phone shows no focus outlines, scrollbars or tap highlights. */
       * { outline: none; scrollbar-width: none; -webkit-tap-highlight-color: transparent; }
+
+      /* react-native-web paints the thumb of an active switch teal, whatever `thumbColor` says. */
+      div:has(> input[role='switch']) > div:nth-child(2) { background-color: #fff !important; }
     </style>
   </head>
   <body>

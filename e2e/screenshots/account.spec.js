@@ -63,3 +63,11 @@ test('first run, settings and unlock', async ({ openDevice, server }) => {
   await expect(page.getByRole('button', { name: 'Unlock' })).toBeVisible()
   await captureScreen(page, 'unlock')
 })
+
+test('start-up failure', async ({ openDevice }) => {
+  const { context, page } = await openDevice()
+  await context.addInitScript(() => window.localStorage.setItem('keyStore:session', 'not JSON'))
+  await page.goto('/')
+  await expect(page.getByText('Kinleaf couldn’t open')).toBeVisible()
+  await captureScreen(page, 'start-up-failure')
+})

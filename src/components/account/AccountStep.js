@@ -12,9 +12,9 @@ export function AccountStep ({ icon, tone, title, message, error, footer, childr
   return (
     <FormScreen footer={<>{error && <Banner icon='alert-circle-outline' message={getErrorMessage(error)} />}{footer}</>} {...props}>
       <View style={styles.introduction}>
-        <IconDisc icon={icon} tone={tone} size={56} style={styles.disc} />
-        <Text role='heading' variant='display'>{title}</Text>
-        <Text color='textSecondary'>{message}</Text>
+        <IconDisc icon={icon} tone={tone} size={72} style={styles.disc} />
+        <Text role='heading' variant='display' align='center'>{title}</Text>
+        <Text color='textSecondary' align='center'>{message}</Text>
       </View>
       {children}
     </FormScreen>
@@ -22,6 +22,6 @@ export function AccountStep ({ icon, tone, title, message, error, footer, childr
 }
 
 const createStyles = ({ spacing }) => ({
-  introduction: { gap: spacing.sm, marginBottom: spacing.sm },
-  disc: { marginBottom: spacing.xs }
+  introduction: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.sm, marginBottom: spacing.sm },
+  disc: { marginBottom: spacing.sm }
 })

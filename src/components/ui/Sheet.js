@@ -1,5 +1,5 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet'
-import { useEffect, useRef } from 'react'
+import { useCallback, useEffect, useRef } from 'react'
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native'
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -26,7 +26,15 @@ export function Sheet ({ isOpen, onClose, title, canSwipeToClose = true, isTall 
   const insets = useSafeAreaInsets()
   const sheetRef = useRef(null)
   const isPresentedRef = useRef(false)
+  const onCloseRef = useRef(onClose)
   useBackButton(isOpen, onClose)
+
+  useEffect(() => {
+    onCloseRef.current = onClose
+  })
+
+  // The library uses this as a component, so a new function would remount the backdrop on every render.
+  const renderBackdrop = useCallback((props) => <Backdrop {...props} onPress={() => onCloseRef.current()} />, [])
 
   useEffect(() => {
     // A `dismiss()` on a sheet that is not presented makes the library ignore the next `present()`.
@@ -56,7 +64,7 @@ export function Sheet ({ isOpen, onClose, title, canSwipeToClose = true, isTall 
       enablePanDownToClose={canSwipeToClose}
       keyboardBlurBehavior='restore'
       onDismiss={handleDismiss}
-      backdropComponent={(props) => <Backdrop {...props} onPress={onClose} />}
+      backdropComponent={renderBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
     >
@@ -87,7 +95,7 @@ function Backdrop ({ animatedIndex, onPress }) {
   const fadeStyle = useAnimatedStyle(() => ({ opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], 'clamp') }))
   return (
     <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]}>
-      <Pressable role='button' aria-label='Dismiss' onPress={() => onPress()} style={StyleSheet.absoluteFill} />
+      <Pressable role='button' aria-label='Dismiss' onPress={onPress} style={StyleSheet.absoluteFill} />
     </Animated.View>
   )
 }

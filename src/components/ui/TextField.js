@@ -64,7 +64,8 @@ const createStyles = ({ colors, radii, sizes, spacing, typography }) => ({
   box: { flexDirection: 'row', alignItems: 'center', borderWidth: 1.5, paddingRight: spacing.xs },
   outlined: { borderRadius: radii.field, borderColor: colors.border, backgroundColor: colors.surface },
   pill: { borderRadius: radii.sheet, borderColor: colors.surfaceMuted, backgroundColor: colors.surfaceMuted },
-  focused: { borderColor: colors.primary },
+  // Not `primary`, which is too close to the colour of an error.
+  focused: { borderColor: colors.textSecondary },
   invalid: { borderColor: colors.error },
   icon: { marginLeft: spacing.lg },
   input: {
