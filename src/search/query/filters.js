@@ -3,7 +3,7 @@ import { matchAnyFacet } from './matchExpression.js'
 
 /**
  * @typedef {object} SearchFilters
- * @property {'person' | 'memory'} [kind]
+ * @property {'person' | 'memory'} [kind] Lists only this kind. The other is still counted.
  * @property {string} [personId] Memories of this person.
  * @property {string} [type] Memories of this type.
  * @property {string} [tag] People with this tag, and their memories.
@@ -22,7 +22,7 @@ async function selectTaggedPersonIds (database, tag) {
  * @param {SearchFilters} filters
  * @returns {Promise<{ kind: 'person' | 'memory', filterExpressions: string[] }[]>} The kinds that can pass `filters`, in screen order.
  */
-export async function resolveFilters (database, { kind, personId, type, tag, years }) {
+export async function resolveFilters (database, { personId, type, tag, years }) {
   const yearFacets = years && getYearRangeFacets(years.first, years.last)
   const facetListsByKind = {
     person: personId || type ? [[]] : [tag && [getTagFacet(tag)], yearFacets],
@@ -34,6 +34,6 @@ export async function resolveFilters (database, { kind, personId, type, tag, yea
     ]
   }
   return Object.entries(facetListsByKind)
-    .filter(([listKind, facetLists]) => (!kind || kind === listKind) && !facetLists.some((facets) => facets?.length === 0))
-    .map(([listKind, facetLists]) => ({ kind: listKind, filterExpressions: facetLists.filter(Boolean).map(matchAnyFacet) }))
+    .filter(([, facetLists]) => !facetLists.some((facets) => facets?.length === 0))
+    .map(([kind, facetLists]) => ({ kind, filterExpressions: facetLists.filter(Boolean).map(matchAnyFacet) }))
 }

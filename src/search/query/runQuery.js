@@ -84,11 +84,12 @@ async function selectHits (database, sections, { limit, offset }) {
 /**
  * Counts the results of `query` and returns one page of them in screen order.
  * @param {import('./parseQuery.js').Query} query
- * @param {{ filters: import('./filters.js').SearchFilters, limit: number, offset: number }} options
+ * @param {{ kinds: ('person' | 'memory')[], filters: import('./filters.js').SearchFilters, limit: number, offset: number }} options
  * @returns {Promise<{ sections: Section[], hits: Hit[], correctedQuery: import('./parseQuery.js').Query | null }>}
  */
-export async function runQuery (database, query, { filters, limit, offset }) {
-  const scopes = (await resolveFilters(database, filters)).filter((scope) => query.clauses.length + scope.filterExpressions.length > 0)
+export async function runQuery (database, query, { kinds, filters, limit, offset }) {
+  const scopes = (await resolveFilters(database, filters))
+    .filter((scope) => kinds.includes(scope.kind) && query.clauses.length + scope.filterExpressions.length > 0)
   if (scopes.length === 0) return { sections: [], hits: [], correctedQuery: null }
 
   const exactSections = await planExactSections(database, scopes, query)
@@ -98,7 +99,7 @@ export async function runQuery (database, query, { filters, limit, offset }) {
   const sections = [...exactSections, ...approximateSections].filter((section) => section.count > 0)
   return {
     sections: sections.map(({ kind, isApproximate, count }) => ({ kind, isApproximate, count })),
-    hits: await selectHits(database, sections, { limit, offset }),
+    hits: await selectHits(database, sections.filter(({ kind }) => kind === (filters.kind ?? kind)), { limit, offset }),
     correctedQuery: corrections?.widestQuery ?? null
   }
 }

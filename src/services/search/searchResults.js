@@ -1,4 +1,4 @@
-import { getMemoryTitle } from '../../domain/memoryText.js'
+import { formatPeopleNames, getMemoryTitle } from '../../domain/memoryText.js'
 import { getMemoryFields, getParticipantFields, getPersonFields } from '../../search/fields.js'
 import { describeMatch } from '../../search/results/describeMatch.js'
 import { createPatterns } from '../../search/results/highlights.js'
@@ -19,7 +19,11 @@ const RESULT_KINDS = {
   memory: {
     loadRecords: (library, ids) => library.memories.getMemories(ids),
     getTitle: getMemoryTitle,
-    getFields: (memory) => [...memory.people.flatMap(getParticipantFields), ...getMemoryFields(memory)]
+    getFields: (memory) => [
+      { name: 'people', text: formatPeopleNames(memory.people), column: 'alias' },
+      ...getMemoryFields(memory),
+      ...memory.people.flatMap(getParticipantFields)
+    ]
   }
 }
 
