@@ -1,7 +1,8 @@
 // Prints the first results of each query in a case file (see searchCases.json) as one line of JSON.
 import { readFile } from 'node:fs/promises'
 import { resolve } from 'node:path'
-import { loadSearchLibrary } from './loadSearchLibrary.js'
+import { openLocalLibrary } from '../testing/openLocalLibrary.js'
+import { importSearchCases } from './importSearchCases.js'
 
 const RESULT_COUNT = 20
 
@@ -13,7 +14,8 @@ if (!filePath) {
 
 // npm runs scripts in the package's directory and reports the caller's in INIT_CWD.
 const cases = JSON.parse(await readFile(resolve(process.env.INIT_CWD ?? '.', filePath), 'utf8'))
-const library = await loadSearchLibrary(cases)
+const library = await openLocalLibrary()
+await importSearchCases(library, cases)
 const outputs = []
 for (const { queryText } of cases.queries) {
   const { results } = await library.search.search(queryText, { limit: RESULT_COUNT, today: cases.referenceDate })

@@ -1,0 +1,3 @@
+import Search from '../src/screens/Search/index.js'
+
+export default Search
