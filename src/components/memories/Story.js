@@ -1,6 +1,7 @@
 import { useMemo } from 'react'
 import Markdown, { MarkdownIt } from 'react-native-markdown-display'
 import { useTheme } from '../../theme/index.js'
+import { STORY_MATCH_RULES } from '../search/storyMatchRules.js'
 
 // Fetching a remote image would tell its host that the story was read.
 const parser = MarkdownIt({ typographer: false }).disable('image')
@@ -11,7 +12,7 @@ const isOpenableUrl = (url) => /^(https?|mailto|tel):/i.test(url)
 export function Story ({ body }) {
   const theme = useTheme()
   const markdownStyles = useMemo(() => createMarkdownStyles(theme), [theme])
-  return <Markdown markdownit={parser} style={markdownStyles} onLinkPress={isOpenableUrl}>{body}</Markdown>
+  return <Markdown markdownit={parser} rules={STORY_MATCH_RULES} style={markdownStyles} onLinkPress={isOpenableUrl}>{body}</Markdown>
 }
 
 function createMarkdownStyles ({ colors, fonts, radii, spacing, typography }) {

@@ -8,8 +8,9 @@ import { useStyles, useTheme } from '../../theme/index.js'
  * @param {object} props
  * @param {import('react').ReactNode} [props.header]
  * @param {boolean} [props.isScrollable] Puts `children` in a scroll view, with gutters and the bottom inset.
+ * @param {import('react').ElementType} [props.ScrollComponent] Replaces that ScrollView.
  */
-export function Screen ({ header, isScrollable = false, contentStyle, children }) {
+export function Screen ({ header, isScrollable = false, ScrollComponent = ScrollView, contentStyle, children }) {
   const { spacing } = useTheme()
   const styles = useStyles(createStyles)
   const insets = useSafeAreaInsets()
@@ -18,12 +19,12 @@ export function Screen ({ header, isScrollable = false, contentStyle, children }
       {header}
       {isScrollable
         ? (
-          <ScrollView
+          <ScrollComponent
             keyboardShouldPersistTaps='handled'
             contentContainerStyle={[styles.scrollContent, { paddingBottom: insets.bottom + spacing.xl }, contentStyle]}
           >
             {children}
-          </ScrollView>
+          </ScrollComponent>
           )
         : <View style={[styles.content, contentStyle]}>{children}</View>}
     </View>

@@ -4,6 +4,7 @@ import { MemoryThumbnail } from '../../components/memories/MemoryThumbnail.js'
 import { Story } from '../../components/memories/Story.js'
 import { MissingRecord } from '../../components/MissingRecord.js'
 import { PersonChip } from '../../components/people/PersonChip.js'
+import { MatchScrollView } from '../../components/search/SearchMatch.js'
 import { Button, Header, IconButton, QueryBoundary, Screen, Text } from '../../components/ui/index.js'
 import { formatDate } from '../../domain/dates/formatDate.js'
 import { MEMORY_TYPE_LABELS, getMemoryTitle } from '../../domain/memoryText.js'
@@ -24,7 +25,7 @@ export default function MemoryDetail () {
     </>
   )
   return (
-    <Screen isScrollable header={<Header trailing={buttons} />}>
+    <Screen isScrollable ScrollComponent={MatchScrollView} header={<Header trailing={buttons} />}>
       <QueryBoundary query={query}>
         {(memory) => memory ? <MemoryContent memory={memory} onEdit={editMemory} /> : <MissingRecord noun='memory' />}
       </QueryBoundary>

@@ -2,6 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router'
 import { useState } from 'react'
 import { View } from 'react-native'
 import { MissingRecord } from '../../components/MissingRecord.js'
+import { useSearchMatch } from '../../components/search/useSearchMatch.js'
 import { Header, IconButton, QueryBoundary, Screen, SegmentedControl } from '../../components/ui/index.js'
 import { usePerson } from '../../hooks/usePeople.js'
 import { useTheme } from '../../theme/index.js'
@@ -14,6 +15,9 @@ const TABS = [
   { value: 'timeline', label: 'Timeline', Content: TimelineTab },
   { value: 'about', label: 'About', Content: AboutTab }
 ]
+
+/** A search result that matched one of these opens on the About tab. */
+const ABOUT_FIELD_NAMES = ['birthName', 'birthPlace', 'notes', 'tag', 'phone', 'email', 'address']
 
 export default function PersonDetail () {
   const router = useRouter()
@@ -31,7 +35,8 @@ export default function PersonDetail () {
 
 function PersonTabs ({ person }) {
   const { spacing } = useTheme()
-  const [tabName, setTabName] = useState('timeline')
+  const searchMatch = useSearchMatch()
+  const [tabName, setTabName] = useState(ABOUT_FIELD_NAMES.includes(searchMatch.fieldName) ? 'about' : 'timeline')
   const { Content } = TABS.find((tab) => tab.value === tabName)
   const header = (
     <View style={{ gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg }}>

@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react'
 import { Keyboard, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { createMatchParams } from '../../components/search/useSearchMatch.js'
 import { ErrorState, Screen, getErrorMessage, showToast } from '../../components/ui/index.js'
 import { useGoBack, useLibrary } from '../../hooks/index.js'
 import { useStyles } from '../../theme/index.js'
@@ -39,8 +40,8 @@ export default function Search () {
 
   const openResult = useCallback(({ kind, id, snippet }, recentText) => {
     saveRecentSearch(recentText)
-    const params = snippet ? { id, matchField: snippet.fieldName, matchText: recentText } : { id }
-    openRoute({ pathname: `/${kind}/[id]`, params })
+    const showsMatch = snippet && snippet.fieldName !== 'people'
+    openRoute({ pathname: `/${kind}/[id]`, params: { id, ...showsMatch && createMatchParams(snippet) } })
   }, [openRoute, saveRecentSearch])
 
   function filterByPerson (person) {

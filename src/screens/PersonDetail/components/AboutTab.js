@@ -1,7 +1,8 @@
 import { useRouter } from 'expo-router'
-import { Linking, ScrollView, View } from 'react-native'
+import { Linking, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDeletePerson } from '../../../components/people/useDeletePerson.js'
+import { MatchAnchor, MatchScrollView, MatchedText } from '../../../components/search/SearchMatch.js'
 import { Button, Card, Chip, ListRow, SectionHeader, Text } from '../../../components/ui/index.js'
 import { formatDate } from '../../../domain/dates/formatDate.js'
 import { capitalize, joinDetails } from '../../../domain/personText.js'
@@ -27,25 +28,27 @@ export function AboutTab ({ person, header }) {
   const openUrl = useAction((url) => Linking.openURL(url))
   const facts = getFacts(person)
   return (
-    <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
+    <MatchScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
       {header}
       <View style={styles.content}>
         {facts.length > 0 && (
           <Card isPadded={false} style={styles.facts}>
             {facts.map(({ label, icon, value, url }) => (
-              <ListRow key={label} icon={icon} title={value} subtitle={label} hasChevron={Boolean(url)} onPress={url && (() => openUrl.run(url))} />
+              <MatchAnchor key={label} text={value}>
+                <ListRow icon={icon} title={<MatchedText text={value} />} subtitle={label} hasChevron={Boolean(url)} onPress={url && (() => openUrl.run(url))} />
+              </MatchAnchor>
             ))}
           </Card>
         )}
         {(person.notes !== '' || person.tags.length > 0) && <SectionHeader title='Your private notes' />}
-        {person.notes !== '' && <Text selectable>{person.notes}</Text>}
+        {person.notes !== '' && <MatchAnchor text={person.notes}><Text selectable><MatchedText text={person.notes} /></Text></MatchAnchor>}
         <View style={styles.tags}>
-          {person.tags.map((tag) => <Chip key={tag} icon='pricetag-outline' label={tag} />)}
+          {person.tags.map((tag) => <MatchAnchor key={tag} text={tag}><Chip icon='pricetag-outline' label={<MatchedText text={tag} />} /></MatchAnchor>)}
         </View>
         <Button variant='secondary' icon='create-outline' label='Add or change details' onPress={() => router.push(`/person/${person.id}/edit`)} />
         <Button variant='destructiveText' label='Delete this person' onPress={() => deletePerson.run(person)} style={styles.deleteButton} />
       </View>
-    </ScrollView>
+    </MatchScrollView>
   )
 }
 

@@ -1,7 +1,6 @@
 import { ScrollView, View } from 'react-native'
-import { PersonAvatar } from '../../../components/people/PersonAvatar.js'
+import { PersonBubble } from '../../../components/people/PersonBubble.js'
 import { Chip, EmptyState, Icon, IconButton, QueryBoundary, SectionHeader, Text, Touchable } from '../../../components/ui/index.js'
-import { getFirstName } from '../../../domain/personRules.js'
 import { useAction, useLibrary, useLibraryQuery } from '../../../hooks/index.js'
 import { SEARCH_TOPICS } from '../../../services/search/searchService.js'
 import { useStyles } from '../../../theme/index.js'
@@ -48,12 +47,7 @@ export function SearchStart ({ onSelectQuery, onSelectPerson, onSelectTag }) {
         {recentSearches.map((text) => <RecentSearchRow key={text} text={text} onSelect={onSelectQuery} />)}
         {people.length > 0 && <SectionHeader title='Recent people' style={styles.inset} />}
         <ChipRow>
-          {people.map((person) => (
-            <Touchable key={person.id} aria-label={person.name} onPress={() => onSelectPerson(person)} style={styles.person}>
-              <PersonAvatar person={person} size={60} />
-              <Text variant='label' numberOfLines={1}>{getFirstName(person.name)}</Text>
-            </Touchable>
-          ))}
+          {people.map((person) => <PersonBubble key={person.id} person={person} onPress={() => onSelectPerson(person)} />)}
         </ChipRow>
         {tags.length > 0 && <SectionHeader title='Tags' style={styles.inset} />}
         <View style={[styles.inset, styles.tags]}>
@@ -75,7 +69,6 @@ const createStyles = ({ sizes, spacing }) => ({
   recentRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.gutter, paddingRight: spacing.xs },
   recentSearch: { flex: 1, minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   recentText: { flex: 1 },
-  person: { width: 68, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
   tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   privacy: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xl }
 })
