@@ -2,6 +2,7 @@ export const ACCOUNT_MESSAGES = {
   code_invalid: 'That code isn’t right. Check the e-mail and try again.',
   code_expired: 'That code has expired. Send yourself a new one.',
   code_attempts_exceeded: 'Too many wrong tries. Send yourself a new code.',
+  mail_unavailable: 'We couldn’t send the e-mail just now. Please try again in a moment.',
   wrong_passphrase: 'That passphrase isn’t right. Capitals and spaces count.',
   weak_kdf: 'Your album’s lock doesn’t look as it should, so we haven’t opened it. Please try again later.',
   account_changed: 'This e-mail address now belongs to a different account. Sign out to use it.'

@@ -46,7 +46,7 @@ export function FamilyTreeIllustration ({ style }) {
           </LinearGradient>
         </Defs>
         <Rect width={360} height={480} fill='url(#sky)' />
-        <Circle cx={292} cy={84} r={30} fill={landscape.sun} />
+        <Circle cx={312} cy={130} r={26} fill={landscape.sun} />
         <Path d='M0 338C50 308 90 318 140 342S270 300 360 322V480H0Z' fill={landscape.farHill} />
         <Path d='M0 374C70 346 120 372 190 372S300 344 360 360V480H0Z' fill={landscape.middleHill} />
         <Path d='M0 424C70 410 120 386 180 386S290 404 360 418V480H0Z' fill={landscape.nearHill} />
