@@ -9,7 +9,11 @@ import { createFakeHaptics } from '../adapters/fakeHaptics.js'
 import { createFakeServer } from '../fakeServer/index.js'
 import { createTestAdapters, signUpDevice } from './createTestDevice.js'
 
+const routeContext = getMockContext('./app')
 const renderedAccounts = []
+
+// With a cold cache, transforming the app can take a minute. At import time that counts against no test's timeout.
+for (const routeKey of routeContext.keys()) routeContext(routeKey)
 
 afterEach(async () => {
   cleanup()
@@ -43,7 +47,7 @@ export async function renderScreen (href, device) {
   renderedAccounts.push(device.account)
   render(
     <AppProviders adapters={{ ...createScreenAdapters(), ...device.adapters }} account={device.account}>
-      <ExpoRoot context={getMockContext('./app')} location={href} />
+      <ExpoRoot context={routeContext} location={href} />
     </AppProviders>
   )
   await waitFor(() => {
