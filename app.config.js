@@ -2,6 +2,10 @@ const PAPER = '#FBF8F4'
 const PAPER_DARK = '#161311'
 const CORAL = '#BF4226'
 const APPLICATION_ID = 'app.kinleaf'
+const CAMERA_PURPOSE = 'Kinleaf uses the camera for the photos and videos you add to your memories.'
+const MICROPHONE_PURPOSE = 'Kinleaf uses the microphone to record voices and stories for your memories.'
+const PHOTOS_PURPOSE = 'Kinleaf opens only the photos and videos you choose, and encrypts them on this phone.'
+const SAVE_PHOTOS_PURPOSE = 'Kinleaf adds a copy to your photos when you ask it to.'
 
 export default {
   name: 'Kinleaf',
@@ -28,6 +32,10 @@ export default {
     'react-native-quick-crypto',
     ['expo-sqlite', { useSQLCipher: true, enableFTS: true }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-image-picker', { photosPermission: PHOTOS_PURPOSE, cameraPermission: CAMERA_PURPOSE, microphonePermission: MICROPHONE_PURPOSE }],
+    ['expo-audio', { microphonePermission: MICROPHONE_PURPOSE, enableBackgroundPlayback: false }],
+    ['expo-media-library', { photosPermission: PHOTOS_PURPOSE, savePhotosPermission: SAVE_PHOTOS_PURPOSE, granularPermissions: [] }],
+    'expo-video',
     ['expo-splash-screen', {
       image: './assets/splash-icon.png',
       imageWidth: 120,

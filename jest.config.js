@@ -2,7 +2,7 @@ import androidPreset from 'jest-expo/android/jest-preset.js'
 import iosPreset from 'jest-expo/ios/jest-preset.js'
 
 /** Dependencies published as ES modules only, which Jest must transform. */
-const ES_MODULE_PACKAGES = ['any-ascii', 'double-metaphone', 'p-limit', 'yocto-queue', 'uuid']
+const ES_MODULE_PACKAGES = ['any-ascii', 'double-metaphone', 'mime', 'p-limit', 'yocto-queue', 'uuid']
 
 const NATIVE_PACKAGES = ['(jest-)?react-native', '@react-native', 'expo', '@expo', '@gorhom', '@shopify', 'standard-navigation']
 const UI_TEST_PATTERN = '<rootDir>/src/@(screens|components|hooks|state|theme|adapters)/**/*.test.js'

@@ -3,6 +3,10 @@ import packageJson from '../../package.json'
 import { createBrowserConnectivity } from './browserConnectivity.js'
 import { createBrowserCrypto } from './browserCrypto.js'
 import { createBrowserDatabase } from './browserDatabase.js'
+import { browserFileExport, browserFileTransfer, browserFiles } from './browserFiles.js'
+import { browserImages } from './browserImages.js'
+import { browserMediaPicker } from './browserMediaPicker.js'
+import { BrowserVideoPlayer, browserAudio } from './browserPlayback.js'
 import { createBrowserStore } from './browserStore.js'
 import { createFakeHaptics } from './fakeHaptics.js'
 
@@ -10,13 +14,18 @@ import { createFakeHaptics } from './fakeHaptics.js'
 export function createBrowserAdapters ({ apiUrl }) {
   return {
     app: { version: packageJson.version, deviceName: 'Browser preview' },
+    audio: browserAudio,
     crypto: createBrowserCrypto(),
     database: createBrowserDatabase(),
+    fileExport: browserFileExport,
+    files: browserFiles,
+    images: browserImages,
     keyStore: createBrowserStore('keyStore'),
     keyValueStore: createBrowserStore('keyValueStore'),
-    network: { apiUrl, ...createBrowserConnectivity() },
+    mediaPicker: browserMediaPicker,
+    network: { apiUrl, fileTransfer: browserFileTransfer, ...createBrowserConnectivity() },
     haptics: createFakeHaptics(),
     // BottomSheetTextInput throws on blur in a browser.
-    components: { SheetTextInput: TextInput }
+    components: { SheetTextInput: TextInput, VideoPlayer: BrowserVideoPlayer }
   }
 }

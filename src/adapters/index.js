@@ -2,22 +2,34 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createAppInfo } from './appInfo.js'
+import { audio } from './audio.js'
 import { crypto } from './crypto.js'
 import { database } from './database.js'
+import { fileExport } from './fileExport.js'
+import { files } from './files.js'
+import { fileTransfer } from './fileTransfer.js'
 import { haptics } from './haptics.js'
+import { images } from './images.js'
 import { keyStore } from './keyStore.js'
+import { mediaPicker } from './mediaPicker.js'
 import { createNetwork } from './network.js'
+import { VideoPlayer } from './VideoPlayer.js'
 
 /** Everything that needs a phone. `dev/` passes stand-ins with the same shapes. */
 export function createDeviceAdapters () {
   return {
     app: createAppInfo(),
-    components: { SheetTextInput: BottomSheetTextInput },
+    audio,
+    components: { SheetTextInput: BottomSheetTextInput, VideoPlayer },
     crypto,
     database,
+    fileExport,
+    files,
     haptics,
+    images,
     keyStore,
     keyValueStore: AsyncStorage,
-    network: createNetwork({ isReleaseBuild: !__DEV__ })
+    mediaPicker,
+    network: { ...createNetwork({ isReleaseBuild: !__DEV__ }), fileTransfer }
   }
 }

@@ -1,24 +1,27 @@
 import { io } from 'socket.io-client'
 import { createAccountApi } from './accountApi.js'
 import { createHttpClient } from './httpClient.js'
+import { createMediaApi } from './mediaApi.js'
 import { createSyncApi } from './syncApi.js'
 
 /**
  * @typedef {object} NetworkAdapter
  * @property {string} apiUrl
  * @property {(listener: (isOnline: boolean) => void) => () => void} subscribeToConnectivity Reports the current state, then each change.
+ * @property {import('./mediaApi.js').FileTransferAdapter} fileTransfer
  * @property {Function} [axiosAdapter] Replaces the HTTP transport.
  * @property {typeof io} [createSocket] Replaces the Socket.IO transport.
  */
 
 /** @param {{ network: NetworkAdapter, getToken: () => string | undefined }} options */
 export function createApi ({ network, getToken }) {
-  const { apiUrl, axiosAdapter, createSocket = io } = network
+  const { apiUrl, fileTransfer, axiosAdapter, createSocket = io } = network
   const http = createHttpClient({ apiUrl, axiosAdapter, getToken })
 
   return {
     account: createAccountApi(http),
     sync: createSyncApi(http),
+    media: createMediaApi({ apiUrl, fileTransfer, getToken }),
 
     /** Returns a socket that is not connected yet. Each handshake reads the current token. */
     createSocket: () => createSocket(apiUrl, {

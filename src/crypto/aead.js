@@ -12,6 +12,8 @@ export const KEY_BYTE_COUNT = 32
 const FORMAT_VERSION = 1
 const NONCE_BYTE_COUNT = 12
 const HEADER_BYTE_COUNT = 1 + NONCE_BYTE_COUNT
+const TAG_BYTE_COUNT = 16
+export const ENVELOPE_OVERHEAD_BYTE_COUNT = HEADER_BYTE_COUNT + TAG_BYTE_COUNT
 
 export function createRandomBytes (crypto, byteCount) {
   return crypto.getRandomValues(new Uint8Array(byteCount))
@@ -22,7 +24,7 @@ export function importAesKey (crypto, keyBytes) {
 }
 
 function getAlgorithm (nonce, context) {
-  return { name: 'AES-GCM', iv: nonce, additionalData: encodeUtf8(JSON.stringify(context)), tagLength: 128 }
+  return { name: 'AES-GCM', iv: nonce, additionalData: encodeUtf8(JSON.stringify(context)), tagLength: TAG_BYTE_COUNT * 8 }
 }
 
 /**

@@ -1,4 +1,5 @@
 import { KinleafError } from '../errors.js'
+import { media } from './media.js'
 import { memory } from './memory.js'
 import { person } from './person.js'
 import { personNote } from './personNote.js'
@@ -15,6 +16,7 @@ import { setting } from './setting.js'
 
 /** @type {Record<string, EntityDefinition>} */
 export const ENTITIES = {
+  media,
   memory,
   person,
   personNote,

@@ -19,7 +19,8 @@ export const person = {
     birthDate: optionalDateSchema,
     birthPlace: shortTextSchema.default(''),
     deathDate: optionalDateSchema,
-    isDeceased: z.boolean().default(false)
+    isDeceased: z.boolean().default(false),
+    coverMediaId: z.string().nullable().default(null)
   }),
   keepsOtherVersions: true,
   getSortKey: (fields) => getNameSortKey(fields.name)

@@ -1,3 +1,4 @@
+import { captionSource } from './captionSource.js'
 import { personNoteSource } from './personNoteSource.js'
 
 /**
@@ -20,7 +21,8 @@ import { personNoteSource } from './personNoteSource.js'
  * @type {SearchSource[]}
  */
 export const SEARCH_SOURCES = [
-  personNoteSource
+  personNoteSource,
+  captionSource
 ]
 
 /** @returns {Promise<Map<string, Required<Omit<SourceContent, 'id'>>>>} The merged content of all sources, for each of `ids`. */

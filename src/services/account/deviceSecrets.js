@@ -3,7 +3,7 @@ import { decodeBase64, encodeBase64, encodeHex } from '../../crypto/encoding.js'
 import { OP_QUEUE_STORAGE_KEY } from '../../sync/opQueue.js'
 
 /** What ties this device to one account: the session, the vault key, and the database with its key. */
-export function createDeviceSecrets ({ crypto, database, keyStore, keyValueStore }) {
+export function createDeviceSecrets ({ crypto, database, files, keyStore, keyValueStore }) {
   return {
     /** @returns {Promise<import('../../api/schema.d.ts').SignInResult | null>} */
     readSession: async () => JSON.parse(await keyStore.getItem('session')),
@@ -29,6 +29,7 @@ export function createDeviceSecrets ({ crypto, database, keyStore, keyValueStore
       for (const name of ['session', 'vaultKey', 'databaseKey']) await keyStore.removeItem(name)
       await keyValueStore.removeItem(OP_QUEUE_STORAGE_KEY)
       await database.remove()
+      for (const directory of ['media', 'temporary']) await files.clearDirectory(directory)
     }
   }
 }

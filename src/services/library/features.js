@@ -1,5 +1,9 @@
 import { searchProjection } from '../../search/indexing/searchProjection.js'
+import { localFilesProjection } from '../../storage/localFiles.js'
 import { memoryPeopleProjection } from '../../storage/memoryPeople.js'
+import { createFileStore } from '../media/fileStore.js'
+import { createMediaService } from '../media/mediaService.js'
+import { createUploadService } from '../media/uploadService.js'
 import { createMemoriesService } from '../memories/memoriesService.js'
 import { createOtherVersionsService } from '../otherVersions/otherVersionsService.js'
 import { createPeopleService } from '../people/peopleService.js'
@@ -9,12 +13,16 @@ import { createSettingsService } from '../settings/settingsService.js'
 /** Run in order, in the transaction of each record change. */
 export const PROJECTIONS = [
   memoryPeopleProjection,
+  localFilesProjection,
   searchProjection
 ]
 
 /** Each factory receives the library, with the services above it. A service with background work has `start()` and `stop()`. */
 export const SERVICE_FACTORIES = {
   settings: createSettingsService,
+  fileStore: createFileStore,
+  uploads: createUploadService,
+  media: createMediaService,
   people: createPeopleService,
   memories: createMemoriesService,
   search: createSearchService,

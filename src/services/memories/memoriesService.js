@@ -1,16 +1,21 @@
 import { selectMemoryIdsOfPerson } from '../../storage/memoryPeople.js'
 
 /**
- * A Memory record, with those of its people who exist.
- * @typedef {import('../../storage/recordQueries.js').LibraryRecord & { people: import('../people/peopleService.js').Person[] }} Memory
+ * A Memory record, with its media and those of its people who exist.
+ * @typedef {import('../../storage/recordQueries.js').LibraryRecord & { people: import('../people/peopleService.js').Person[], media: import('../media/mediaService.js').Media[] }} Memory
  */
 
-export function createMemoriesService ({ database, records, people, clock, createId }) {
+export function createMemoriesService ({ database, records, people, media, clock, createId }) {
   /** @returns {Promise<Memory[]>} */
   async function createMemories (memoryRecords) {
     const personIds = [...new Set(memoryRecords.flatMap((record) => record.personIds))]
     const peopleById = new Map((await people.getPeople(personIds)).map((person) => [person.id, person]))
-    return memoryRecords.map((record) => ({ ...record, people: record.personIds.map((id) => peopleById.get(id)).filter(Boolean) }))
+    const mediaByMemoryId = await media.groupMediaByParent(memoryRecords.map((record) => record.id))
+    return memoryRecords.map((record) => ({
+      ...record,
+      people: record.personIds.map((id) => peopleById.get(id)).filter(Boolean),
+      media: mediaByMemoryId.get(record.id)
+    }))
   }
 
   const getMemories = async (ids) => createMemories(await records.getMany('memory', ids))
@@ -28,16 +33,17 @@ export function createMemoriesService ({ database, records, people, clock, creat
     /**
      * Creates a memory, or updates `originalMemory` with the values that differ from it.
      * A memory that was deleted meanwhile is created again, so nothing typed is lost.
-     * @param {{ type: string, title: string, body: string, date: string | null, personIds: string[] }} values
+     * @param {{ type: string, title: string, body: string, date: string | null, personIds: string[], media?: Memory['media'] }} values
      * @param {Memory} [originalMemory]
-     * @returns {Promise<string>} The memory's id. Rejects with `invalid_fields`.
+     * @returns {Promise<string>} The memory's id. Rejects with `invalid_fields` or `media_count_exceeded`.
      */
-    async saveMemory (values, originalMemory) {
+    async saveMemory ({ media: mediaItems, ...values }, originalMemory) {
       const isUpdate = originalMemory && await records.get('memory', originalMemory.id)
       const edit = isUpdate
         ? { id: originalMemory.id, fields: values, baseFields: originalMemory }
         : { id: createId(), fields: { ...values, createdAt: clock.getCurrentTime() } }
-      await records.commit([{ entity: 'memory', ...edit }])
+      const mediaEdits = mediaItems ? await media.createMemoryMediaEdits(edit.id, mediaItems, originalMemory?.media) : []
+      await records.commit([{ entity: 'memory', ...edit }, ...mediaEdits])
       return edit.id
     },
 

@@ -6,8 +6,8 @@ import { selectRecentPersonIds } from '../../storage/memoryPeople.js'
 import { listRecords } from '../../storage/recordQueries.js'
 
 /**
- * A Person record, with the private fields of its PersonNote and whether it is the user.
- * @typedef {import('../../storage/recordQueries.js').LibraryRecord & { isSelf: boolean }} Person
+ * A Person record, with the private fields of its PersonNote, its portrait, and whether it is the user.
+ * @typedef {import('../../storage/recordQueries.js').LibraryRecord & { isSelf: boolean, portrait: import('../media/mediaService.js').Media | null }} Person
  */
 
 const PERSON_FIELD_NAMES = Object.keys(personEntity.schema.shape)
@@ -39,10 +39,13 @@ export function createPeopleService ({ database, records, settings, createId, de
     const notes = await records.list('personNote', { parentIds: personRecords.map((record) => record.id) })
     const notesByPersonId = new Map(notes.map((note) => [note.personId, pickFields(note, PRIVATE_FIELD_NAMES)]))
     const selfPersonId = await getSelfPersonId()
+    const portraits = await records.getMany('media', personRecords.flatMap((record) => record.coverMediaId ?? []))
+    const portraitsById = new Map(portraits.map((portrait) => [portrait.id, portrait]))
     return personRecords.map((record) => ({
       ...record,
       ...notesByPersonId.get(record.id) ?? EMPTY_PRIVATE_FIELDS,
-      isSelf: record.id === selfPersonId
+      isSelf: record.id === selfPersonId,
+      portrait: portraitsById.get(record.coverMediaId) ?? null
     }))
   }
 

@@ -1,8 +1,10 @@
+import { localFiles } from './localFiles.js'
 import { records } from './records.js'
 import { search } from './search.js'
 
 /** Applied in order, each once. A released migration never changes: append another. */
 export const MIGRATIONS = [
   records,
-  search
+  search,
+  localFiles
 ]
