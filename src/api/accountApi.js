@@ -1,5 +1,7 @@
 /** @typedef {import('./schema.d.ts').User} User */
 
+const SIGN_OUT_TIMEOUT_MS = 3000
+
 export function createAccountApi (http) {
   return {
     requestEmailCode: (email) => http.post('/auth/email/code', { email }),
@@ -7,7 +9,7 @@ export function createAccountApi (http) {
     /** @returns {Promise<import('./schema.d.ts').SignInResult>} */
     verifyEmailCode: ({ email, code, deviceName }) => http.post('/auth/email/verify', { email, code, deviceName }),
 
-    signOut: () => http.post('/auth/sign-out', {}),
+    signOut: () => http.post('/auth/sign-out', {}, { timeout: SIGN_OUT_TIMEOUT_MS }),
 
     /** @returns {Promise<User>} */
     getUser: () => http.get('/account'),

@@ -4,12 +4,12 @@ export function createSyncApi (http) {
      * @param {import('./schema.d.ts').SyncOp[]} ops
      * @returns {Promise<import('./schema.d.ts').SyncResponse>}
      */
-    pushOps: (ops) => http.post('/sync', { ops }),
+    pushOps: (ops, { signal } = {}) => http.post('/sync', { ops }, { signal }),
 
     /** @returns {Promise<import('./schema.d.ts').ScopeList>} */
-    listScopes: () => http.get('/scopes'),
+    listScopes: ({ signal } = {}) => http.get('/scopes', { signal }),
 
     /** @returns {Promise<import('./schema.d.ts').ChangePage>} */
-    getChanges: ({ collectionId, since, limit }) => http.get('/changes', { params: { collectionId, since, limit } })
+    getChanges: ({ collectionId, since, limit }, { signal } = {}) => http.get('/changes', { params: { collectionId, since, limit }, signal })
   }
 }

@@ -13,12 +13,12 @@ async function decryptNewRecords (context, serverRecords) {
     .map((serverRecord) => decryptServerRecord(context, serverRecord)))
 }
 
-async function pullScope (context, { collectionId, version }, onProgress) {
+async function pullScope (context, { collectionId, version }, { signal, onProgress }) {
   const { api, database } = context
   let cursor = await readDeviceState(database, getCursorName(collectionId)) ?? 0
   let hasMore = cursor < version
   while (hasMore) {
-    const page = await api.sync.getChanges({ collectionId, since: cursor })
+    const page = await api.sync.getChanges({ collectionId, since: cursor }, { signal })
     const decryptedRecords = await decryptNewRecords(context, page.records)
     await database.transaction(async (transaction) => {
       await storeServerRecords(context, transaction, decryptedRecords)
@@ -31,10 +31,10 @@ async function pullScope (context, { collectionId, version }, onProgress) {
 }
 
 /** Pulls each scope up to its latest version. Calls `onProgress` with the count of new records in each page. */
-export async function pullChanges (context, { onProgress }) {
-  const { serverTime, scopes } = await context.api.sync.listScopes()
+export async function pullChanges (context, { signal, onProgress }) {
+  const { serverTime, scopes } = await context.api.sync.listScopes({ signal })
   await context.clock.setServerTime(serverTime)
-  for (const scope of scopes) await pullScope(context, scope, onProgress)
+  for (const scope of scopes) await pullScope(context, scope, { signal, onProgress })
 }
 
 /** Tries the quarantined records again. A new key or a new release may open them. */

@@ -48,9 +48,9 @@ async function storeResults (context, transaction, results) {
 }
 
 /** Pushes batches until no row is pending. Calls `onProgress` after each. */
-export async function pushChanges (context, { queue, onProgress }) {
+export async function pushChanges (context, { queue, signal, onProgress }) {
   for (let ops = await queue.getOps(); ops.length > 0; ops = await queue.getOps()) {
-    const response = await context.api.sync.pushOps(ops)
+    const response = await context.api.sync.pushOps(ops, { signal })
     const results = await Promise.all(ops.map((op, index) => decryptResult(context, op, response.results[index])))
     await context.database.transaction((transaction) => storeResults(context, transaction, results))
     await queue.clearOps()

@@ -26,6 +26,7 @@ export async function createSyncEngine (context) {
   const { adapters, database, records, socket } = context
   const queue = createOpQueue(context)
   const enqueue = pLimit(1)
+  const abortController = new AbortController()
   /** @type {import('../domain/observable.js').Observable<SyncState>} */
   const { getState, updateState, subscribe } = createObservable({
     phase: 'idle',
@@ -49,15 +50,18 @@ export async function createSyncEngine (context) {
   }
 
   const refreshCounts = async () => updateState(await readCounts())
+  const reportError = (error) => updateState({ error })
 
   async function setAttemptCount (count) {
     attemptCount = count
-    await queue.setAttemptCount(count)
+    // The stored count only resumes the backoff after a restart. A storage error is reported, and retries go on.
+    await queue.setAttemptCount(count).catch(reportError)
   }
 
   async function runCycle () {
-    await pushChanges(context, { queue, onProgress: refreshCounts })
-    await pullChanges(context, { onProgress: (count) => updateState({ receivedCount: getState().receivedCount + count }) })
+    const { signal } = abortController
+    await pushChanges(context, { queue, signal, onProgress: refreshCounts })
+    await pullChanges(context, { signal, onProgress: (count) => updateState({ receivedCount: getState().receivedCount + count }) })
     await retryQuarantinedRecords(context)
     if (!getState().hasSynced) await writeDeviceState(database, 'hasSynced', true)
     attemptCount = 0
@@ -65,10 +69,11 @@ export async function createSyncEngine (context) {
   }
 
   async function handleFailure (error) {
+    if (!isStarted) return
     if (error.statusCode === 401) return updateState({ phase: 'signInRequired', error })
     if (!getState().isOnline) return updateState({ phase: 'offline' })
     const isFailed = attemptCount + 1 >= MAX_ATTEMPT_COUNT
-    if (!isFailed && isStarted) retryTimer = setTimeout(requestCycle, getBackoffDelayMs(attemptCount + 1))
+    if (!isFailed) retryTimer = setTimeout(requestCycle, getBackoffDelayMs(attemptCount + 1))
     await setAttemptCount(Math.min(attemptCount + 1, MAX_ATTEMPT_COUNT))
     updateState({ phase: isFailed ? 'failed' : 'retrying', error })
   }
@@ -101,7 +106,7 @@ export async function createSyncEngine (context) {
 
   function handleRecordChange ({ isLocalEdit }) {
     if (!isLocalEdit) return
-    refreshCounts()
+    refreshCounts().catch(reportError)
     // An edit does not shorten a backoff delay or use up attempts.
     if (['idle', 'syncing'].includes(getState().phase)) requestCycle()
   }
@@ -127,9 +132,10 @@ export async function createSyncEngine (context) {
       requestCycle()
     },
 
-    /** Resolves when the running cycle has ended. */
+    /** Aborts the running cycle's request, and resolves when the cycle has ended. The engine cannot start again. */
     async stop () {
       isStarted = false
+      abortController.abort()
       for (const unsubscribe of unsubscribeCallbacks) unsubscribe()
       socket.disconnect()
       await enqueue(() => clearTimeout(retryTimer))

@@ -117,11 +117,16 @@ export function createAccountService (adapters, { startsBackgroundWork = true } 
 
     /** Wipes this device's copy, unsynced changes included. Works offline; the server's session then expires unused. */
     async signOut () {
-      await closeLibrary({ status: 'loading' })
-      await Promise.allSettled([api.account.signOut()])
-      await secrets.wipeDevice()
-      token = undefined
-      updateState({ status: 'signedOut', user: null })
+      // Neither a failed close nor a failed request may prevent the wipe.
+      await Promise.allSettled([closeLibrary({ status: 'loading' })])
+      const revocationPromise = Promise.allSettled([api.account.signOut()])
+      try {
+        await secrets.wipeDevice()
+      } finally {
+        await revocationPromise
+        token = undefined
+        updateState({ status: 'signedOut', user: null })
+      }
     },
 
     /** Stops background work and closes the database. The session stays. */

@@ -85,3 +85,36 @@ test("shows the next account nothing of the previous one's data", async () => {
 
   expect(await nextAccount.getState().library.people.countPeople()).toBe(0)
 })
+
+test('signs out without the network', async () => {
+  const { adapters, account } = await signUpDevice(server)
+  adapters.network.setOnline(false)
+
+  await account.signOut()
+
+  expect(account.getState().status).toBe('signedOut')
+})
+
+test('ends signed out, and rejects, if the database cannot be removed', async () => {
+  const { adapters, account } = await signUpDevice(server)
+  jest.spyOn(adapters.database, 'remove').mockRejectedValue(new Error('database is locked'))
+
+  await expect(account.signOut()).rejects.toThrow('database is locked')
+
+  expect(account.getState().status).toBe('signedOut')
+})
+
+test('aborts a stalled sync request at sign-out', async () => {
+  const { account, library } = await signUpDevice(server)
+  await new Promise((resolve) => {
+    library.api.sync.listScopes = ({ signal }) => new Promise((_resolve, reject) => {
+      signal.addEventListener('abort', () => reject(signal.reason))
+      resolve()
+    })
+    library.sync.start()
+  })
+
+  await account.signOut()
+
+  expect(account.getState().status).toBe('signedOut')
+})
