@@ -7,11 +7,12 @@ let estimatorPromise
 
 /** The dictionaries are large and needed once per account, so they are not evaluated at start-up. */
 async function loadEstimator () {
-  const [{ ZxcvbnFactory }, { adjacencyGraphs, dictionary }] = await Promise.all([
+  const [{ ZxcvbnFactory }, { adjacencyGraphs, dictionary }, { dictionary: englishDictionary }] = await Promise.all([
     import('@zxcvbn-ts/core'),
-    import('@zxcvbn-ts/language-common')
+    import('@zxcvbn-ts/language-common'),
+    import('@zxcvbn-ts/language-en')
   ])
-  return new ZxcvbnFactory({ graphs: adjacencyGraphs, dictionary })
+  return new ZxcvbnFactory({ graphs: adjacencyGraphs, dictionary: { ...dictionary, ...englishDictionary } })
 }
 
 /**
