@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query'
 import { RESET } from 'jotai/utils'
 import { useSetAtom } from 'jotai'
 import { useEffect, useState } from 'react'
+import { AppState } from 'react-native'
 import { useAccountState } from '../../hooks/index.js'
 import { actionMenuAtom } from '../../state/atoms.js'
 import { LibraryContext } from '../../state/contexts.js'
@@ -24,6 +25,15 @@ export function SessionProviders ({ children }) {
       setActionMenu(RESET)
     }
   }, [library, queryClient, setActionMenu])
+
+  // A suspended app misses socket events and its retry timers.
+  useEffect(() => {
+    if (!library) return
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') library.sync.retrySync()
+    })
+    return () => subscription.remove()
+  }, [library])
 
   return (
     <LibraryContext value={library}>
