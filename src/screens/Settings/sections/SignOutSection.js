@@ -1,11 +1,12 @@
 import { formatCount, ListRow } from '../../../components/ui/index.js'
-import { useAccount, useAction, useConfirm, useSyncState } from '../../../hooks/index.js'
+import { useAccount, useAction, useConfirm, useLibrary, useSyncState } from '../../../hooks/index.js'
 import { SettingsSection } from '../components/SettingsSection.js'
 
 /** Other versions never leave the device, so sign-out loses them just as it loses pending changes. */
-function getConfirmation ({ pendingCount, otherVersionCount }) {
+function getConfirmation ({ pendingCount, otherVersionCount, uploadCount }) {
   const losses = [
     pendingCount > 0 && formatCount(pendingCount, 'unsynced change'),
+    uploadCount > 0 && formatCount(uploadCount, 'unfinished upload'),
     otherVersionCount > 0 && formatCount(otherVersionCount, 'other version')
   ].filter(Boolean)
   if (losses.length === 0) {
@@ -25,10 +26,12 @@ function getConfirmation ({ pendingCount, otherVersionCount }) {
 
 export function SignOutSection () {
   const account = useAccount()
+  const { uploads } = useLibrary()
   const syncState = useSyncState()
   const confirm = useConfirm()
   const { run: signOut } = useAction(async () => {
-    if (await confirm(getConfirmation(syncState))) await account.signOut()
+    const uploadCount = uploads.getState().uploads.length
+    if (await confirm(getConfirmation({ ...syncState, uploadCount }))) await account.signOut()
   })
   return (
     <SettingsSection title='This phone'>
