@@ -1,9 +1,13 @@
 import { createApi } from '../../src/api/index.js'
+import { createNodeFileTransfer } from '../adapters/nodeFileTransfer.js'
 import { createTestEmail, createTransport } from '../testing/createTestDevice.js'
 
 export { createDeleteOp, createOp } from '../../server/test/support/ops.js'
 
-export const createClient = (server, token) => createApi({ network: createTransport(server), getToken: () => token })
+export function createClient (server, token) {
+  const transport = createTransport(server)
+  return createApi({ network: { ...transport, fileTransfer: createNodeFileTransfer(transport.axiosAdapter) }, getToken: () => token })
+}
 
 /** Returns the app's API client with a new session. Without `email`, the account is new too. */
 export async function signInClient (server, email = createTestEmail()) {

@@ -13,6 +13,8 @@ export function createFakeServer () {
     sessionsByToken: new Map(),
     recordsByKey: new Map(),
     versionsByScopeId: new Map(),
+    /** Each value is `{ id, uploaderId, storageKey, bytes, isCounted }`; `bytes` is null until the upload. */
+    filesById: new Map(),
     /** Each entry is `{ collectionId, userId, role, state }`. */
     memberships: []
   }

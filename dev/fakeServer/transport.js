@@ -69,7 +69,7 @@ export function createFakeTransport ({ state, routes }) {
       throw createAxiosError(config, fault ? undefined : error)
     }
     if (fault) throw createAxiosError(config)
-    return { status: data === undefined ? 204 : 200, headers: {}, data: copyJson(data) ?? '', config }
+    return { status: data === undefined ? 204 : 200, headers: {}, data: config.responseType === 'stream' ? data : copyJson(data) ?? '', config }
   }
 
   return {

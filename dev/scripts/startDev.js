@@ -1,5 +1,6 @@
 // `npm run dev`: starts the server with the demo, then the browser preview.
 import { existsSync } from 'node:fs'
+import { fileURLToPath } from 'node:url'
 import { DEMO_LOGINS, DEMO_PASSPHRASE } from '../demo/seedDemo.js'
 import { startMetro } from './startMetro.js'
 
@@ -28,6 +29,7 @@ await prepareDatabase(databaseUrl).catch((error) => exitWithMessage(
 let printsCodes = false
 const server = await startDevServer({
   databaseUrl,
+  mediaDirectory: process.env.MEDIA_DIRECTORY || fileURLToPath(new URL('../../server/data/media', import.meta.url)),
   host: process.env.HOST || undefined,
   port: Number(process.env.PORT || DEFAULT_API_PORT),
   logLevel: process.env.LOG_LEVEL || 'warn',

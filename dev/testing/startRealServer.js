@@ -8,7 +8,7 @@ const ENTRY_PATH = resolve('server/dev/childProcess.js')
 
 /**
  * Starts the real server on a temporary database, in a child process because Jest cannot load its ES module dependencies.
- * @returns {Promise<{ url: string, databaseUrl: string, getLatestCode: (email: string) => Promise<string>, getLog: () => Promise<string>, close: () => Promise<void> }>}
+ * @returns {Promise<{ url: string, databaseUrl: string, mediaDirectory: string, getLatestCode: (email: string) => Promise<string>, getLog: () => Promise<string>, close: () => Promise<void> }>}
  */
 export async function startRealServer () {
   const child = fork(ENTRY_PATH, { execArgv: [] })

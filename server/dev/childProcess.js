@@ -2,9 +2,9 @@
 import { startDevServer } from './startDevServer.js'
 
 const logLines = []
-const { url, databaseUrl, getLatestCode, close } = await startDevServer({ onLog: (line) => logLines.push(line) })
+const { url, databaseUrl, mediaDirectory, getLatestCode, close } = await startDevServer({ onLog: (line) => logLines.push(line) })
 const methods = { getLatestCode, getLog: () => logLines.join('') }
 
 process.on('message', ({ methodName, argument }) => process.send({ value: methods[methodName](argument) }))
 process.once('disconnect', close)
-process.send({ url, databaseUrl })
+process.send({ url, databaseUrl, mediaDirectory })

@@ -1,3 +1,6 @@
+import { mkdtemp, rm } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
 import cors from '@fastify/cors'
 import Fastify from 'fastify'
 import { normalizeEmail } from '../src/accounts/users.js'
@@ -27,12 +30,13 @@ async function openDatabase (databaseUrl) {
  * @param {string} [options.host]
  * @param {number} [options.port] Ephemeral by default.
  * @param {string} [options.databaseUrl] Created if missing, and migrated. By default a temporary database, which `close` drops.
+ * @param {string} [options.mediaDirectory] By default a temporary directory, which `close` removes.
  * @param {string} [options.logLevel]
  * @param {(line: string) => void} [options.onLog] Receives each log line. By default the log is discarded.
  * @param {(delivery: { email: string, code: string }) => void} [options.onCode] Receives each mailed sign-in code.
- * @returns {Promise<{ url: string, databaseUrl: string, getLatestCode: (email: string) => string | undefined, close: () => Promise<void> }>}
+ * @returns {Promise<{ url: string, databaseUrl: string, mediaDirectory: string, getLatestCode: (email: string) => string | undefined, close: () => Promise<void> }>}
  */
-export async function startDevServer ({ host = '127.0.0.1', port = 0, databaseUrl, logLevel = 'info', onLog, onCode } = {}) {
+export async function startDevServer ({ host = '127.0.0.1', port = 0, databaseUrl, mediaDirectory, logLevel = 'info', onLog, onCode } = {}) {
   const database = await openDatabase(databaseUrl)
   const codesByEmail = new Map()
   const smtpServer = await startSmtpServer(({ to: email, text }) => {
@@ -42,7 +46,12 @@ export async function startDevServer ({ host = '127.0.0.1', port = 0, databaseUr
     onCode?.({ email, code })
   })
 
-  const config = createDevConfig({ DATABASE_URL: database.databaseUrl, SMTP_URL: smtpServer.smtpUrl, LOG_LEVEL: logLevel })
+  const config = createDevConfig({
+    DATABASE_URL: database.databaseUrl,
+    MEDIA_DIRECTORY: mediaDirectory ?? await mkdtemp(join(tmpdir(), 'kinleaf-media-')),
+    SMTP_URL: smtpServer.smtpUrl,
+    LOG_LEVEL: logLevel
+  })
   const fastify = Fastify({ ...getFastifyOptions(config, { write: (line) => onLog?.(line) }), forceCloseConnections: true })
   fastify.register(cors, CORS_OPTIONS)
   fastify.register(app, { config, mailer: createSmtpMailer(config) })
@@ -52,12 +61,14 @@ export async function startDevServer ({ host = '127.0.0.1', port = 0, databaseUr
     await fastify.close()
     await smtpServer.close()
     await database.dropDatabase?.()
+    if (!mediaDirectory) await rm(config.mediaDirectory, { recursive: true, force: true })
   }
 
   try {
     return {
       url: await fastify.listen({ host, port }),
       databaseUrl: database.databaseUrl,
+      mediaDirectory: config.mediaDirectory,
       getLatestCode: (email) => codesByEmail.get(normalizeEmail(email)),
       close
     }

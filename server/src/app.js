@@ -3,6 +3,7 @@ import fastifyPlugin from 'fastify-plugin'
 import authentication from './plugins/authentication.js'
 import database from './plugins/database.js'
 import errorHandler from './plugins/errorHandler.js'
+import fileStore from './plugins/fileStore.js'
 import openApi from './plugins/openApi.js'
 import realtime from './plugins/realtime.js'
 import socketAdapter from './plugins/socketAdapter.js'
@@ -32,7 +33,7 @@ export function getFastifyOptions (config, logStream) {
 export const app = fastifyPlugin(async (fastify, { config, mailer }) => {
   fastify.decorate('config', config)
   fastify.decorate('mailer', mailer)
-  for (const plugin of [helmet, errorHandler, validation, openApi, database, authentication, realtime]) {
+  for (const plugin of [helmet, errorHandler, validation, openApi, database, fileStore, authentication, realtime]) {
     await fastify.register(plugin)
   }
   for (const routeGroup of ROUTE_GROUPS) await fastify.register(routeGroup)

@@ -27,6 +27,7 @@ export function loadConfig (environment) {
     port: readInteger(environment, 'PORT', 3000),
     databaseUrl: environment.DATABASE_URL,
     databasePoolSize: readInteger(environment, 'DATABASE_POOL_SIZE', 10),
+    mediaDirectory: environment.MEDIA_DIRECTORY || 'data/media',
     smtpUrl: environment.SMTP_URL,
     mailFrom: environment.MAIL_FROM,
     codeSecret: environment.CODE_SECRET,

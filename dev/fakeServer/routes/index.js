@@ -1,10 +1,12 @@
 import { createAccountRoutes } from './account.js'
 import { createAuthRoutes } from './auth.js'
+import { createMediaRoutes } from './media.js'
 import { createSyncRoutes } from './sync.js'
 
 /** @type {((server: { state: object, realtime: object }) => import('../transport.js').Route[])[]} */
 export const ROUTE_GROUPS = [
   createAccountRoutes,
   createAuthRoutes,
+  createMediaRoutes,
   createSyncRoutes
 ]

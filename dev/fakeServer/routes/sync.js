@@ -3,10 +3,12 @@ import { MAX_BATCH_OP_COUNT, MAX_PAGE_RECORD_COUNT } from '../../../server/src/l
 import { isAuthorized } from '../../../server/src/sync/authorization.js'
 import { resolveOps } from '../../../server/src/sync/resolveOps.js'
 import { getScopeId } from '../../../server/src/sync/scopes.js'
+import { createMediaFiles } from '../mediaFiles.js'
 
-/** The real server's pure functions decide each op, so only storage differs. Entity rules read PostgreSQL and do not run here. */
+/** The real server's pure functions decide each op, so only storage differs. An entity's rule reads PostgreSQL, so it needs a counterpart here. */
 export function createSyncRoutes ({ state, realtime }) {
   const appliedResultsByUserId = new Map()
+  const mediaFiles = createMediaFiles({ state, realtime })
   const listActiveMemberships = () => state.memberships.filter((membership) => membership.state === 'active')
 
   function getRoles (userId) {
@@ -27,8 +29,9 @@ export function createSyncRoutes ({ state, realtime }) {
       versions: state.versionsByScopeId,
       records: state.recordsByKey,
       appliedResults: appliedResultsByUserId.get(userId),
-      rules: new Map()
+      rules: new Map([['media', mediaFiles.loadRule(userId, ops)]])
     }, ops)
+    if (changedRecords.some((record) => record.entity === 'media')) mediaFiles.updateFileUsage()
     for (const collectionId of new Set(changedRecords.map((record) => record.collectionId))) {
       realtime.emitToUsers(collectionId === null ? [userId] : listMemberIds(collectionId), 'sync:changed', { collectionId })
     }

@@ -1,11 +1,14 @@
 import { pruneExpiredRows } from './pruneExpiredRows.js'
+import { removeOrphanedFiles } from './removeOrphanedFiles.js'
 
 export const CRONTAB = [
-  '17 * * * * pruneExpiredRows'
+  '17 * * * * pruneExpiredRows',
+  '37 * * * * removeOrphanedFiles'
 ].join('\n')
 
-export function createTaskList ({ pool }) {
+export function createTaskList (services) {
   return {
-    pruneExpiredRows: () => pruneExpiredRows(pool)
+    pruneExpiredRows: () => pruneExpiredRows(services.pool),
+    removeOrphanedFiles: () => removeOrphanedFiles(services)
   }
 }

@@ -1,11 +1,13 @@
 import accountRoutes from './account.js'
 import authRoutes from './auth.js'
 import healthRoutes from './health.js'
+import mediaRoutes from './media.js'
 import syncRoutes from './sync.js'
 
 export const ROUTE_GROUPS = [
   accountRoutes,
   authRoutes,
   healthRoutes,
+  mediaRoutes,
   syncRoutes
 ]

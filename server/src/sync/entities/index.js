@@ -1,3 +1,4 @@
+import { media } from './media.js'
 import { memory } from './memory.js'
 import { person } from './person.js'
 import { personNote } from './personNote.js'
@@ -7,8 +8,11 @@ import { setting } from './setting.js'
  * @typedef {object} EntityDefinition
  * @property {object} referencesSchema The JSON schema of the cleartext `references`.
  * @property {boolean} [isVaultOnly] Whether a record is refused in a collection.
- * @property {(context: { client: import('pg').PoolClient, userId: string, ops: object[] }) => Promise<Rule>} [loadRule]
+ * @property {(context: { client: import('pg').PoolClient, userId: string, ops: object[], storedRecords: object[] }) => Promise<Rule>} [loadRule]
  *   Called once per batch with this entity's ops, inside the transaction and after the scopes are locked.
+ *   `storedRecords` are this entity's records that the batch names, as they were before it.
+ * @property {(context: { client: import('pg').PoolClient, records: object[], storedRecords: object[] }) => Promise<string[]>} [afterWrite]
+ *   Called once per batch, inside the transaction, with the `records` that were written. Returns the ids of the users to send `account:changed`.
  */
 
 /**
@@ -26,6 +30,7 @@ import { setting } from './setting.js'
  * @type {Record<string, EntityDefinition>}
  */
 export const ENTITIES = {
+  media,
   memory,
   person,
   personNote,
