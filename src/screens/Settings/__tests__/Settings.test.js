@@ -19,3 +19,12 @@ test('warns that sign-out loses unsynced changes', async () => {
 
   expect(await screen.findByText(/1 unsynced change will be lost/)).toBeOnTheScreen()
 })
+
+test('warns that sign-out loses unfinished uploads', async () => {
+  const { library } = await renderScreen('/settings')
+  jest.spyOn(library.uploads, 'getState').mockReturnValue({ uploads: [{ uploadState: 'local' }] })
+
+  fireEvent.press(screen.getByRole('button', { name: 'Sign out' }))
+
+  expect(await screen.findByText(/1 unfinished upload will be lost/)).toBeOnTheScreen()
+})
