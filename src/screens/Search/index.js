@@ -69,7 +69,7 @@ export default function Search () {
     <KeyboardAvoidingView behavior='padding' keyboardVerticalOffset={-insets.bottom} style={styles.root}>
       <Screen header={<FilterBar counts={page?.counts} filterState={filterState} />}>
         <IndexStatus />
-        <View style={styles.content}>{renderContent()}</View>
+        <View role='region' aria-label={page ? `Results for ${page.queryText}` : 'Suggestions'} style={styles.content}>{renderContent()}</View>
         {page && <QuerySuggestions page={page} onSelectPerson={filterByPerson} onSelectQuery={setQueryText} />}
         <SearchField value={queryText} onChangeText={setQueryText} onSubmit={() => saveRecentSearch(queryText)} onCancel={goBack} />
       </Screen>

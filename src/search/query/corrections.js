@@ -1,6 +1,6 @@
 import getEditDistance from 'damerau-levenshtein'
-import { ID_LIST_SQL } from '../../storage/recordRows.js'
 import { getLetterMask, getSoundCodes } from '../indexing/vocabulary.js'
+import { isWithinEdits } from '../text/editDistance.js'
 import { getRomanizedTerms } from '../text/foldWord.js'
 
 const MIN_ONE_EDIT_LENGTH = 4
@@ -8,13 +8,12 @@ const MIN_TWO_EDIT_LENGTH = 8
 const MIN_INCOMPLETE_WORD_LENGTH = 5
 const MAX_CORRECTED_WORD_COUNT = 6
 const MAX_CORRECTION_COUNT = 12
+const MAX_CODE_POINT = 0x10ffff
 // Costs are on the scale of edits: another form of the same word is closer than a typo, and a similar sound is further.
 const INFLECTION_COST = 0.5
 const SOUND_COST = 1.5
-const INCOMPLETE_WORD_COST = 0.75
+const INCOMPLETE_WORD_COST = 1.75
 const INFLECTIONS = [[/ies$/, 'y'], [/y$/, 'ies'], [/ves$/, 'f'], [/ves$/, 'fe'], [/es$/, ''], [/s$/, ''], [/ing$/, ''], [/ing$/, 'e'], [/ed$/, '']]
-
-const countEdits = (term, otherTerm) => getEditDistance(term, otherTerm).steps
 
 /** Returns SQL that is true if the integer `bitsSql` has at most `count` bits set. */
 function getBitCountSql (bitsSql, count) {
@@ -30,32 +29,33 @@ function splitIntoPieces (term, maxEditCount) {
 /** SQL discards most of the vocabulary by length, letters and pieces, without ever discarding a term within reach. */
 async function selectCandidates (database, term, { maxEditCount, relatedTerms }) {
   const pieces = splitIntoPieces(term, maxEditCount)
-  const hasLettersSql = getBitCountSql('(?1 & ~letter_mask)', maxEditCount)
+  const letterMask = getLetterMask(term)
+  const missingLettersSql = `(${letterMask} & ~letter_mask)`
+  const extraLettersSql = `(letter_mask & ${~letterMask})`
+  const startsWithSql = (prefixSql) => `term >= ${prefixSql} AND term < ${prefixSql} || char(${MAX_CODE_POINT})`
   return database.all(
     `SELECT 'typo' AS source, term FROM search_term INDEXED BY search_term_by_length
-     WHERE term_length BETWEEN ?2 - ${maxEditCount} AND ?2 + ${maxEditCount}
-       AND ${hasLettersSql} AND ${getBitCountSql('(letter_mask & ~?1)', maxEditCount)}
-       AND (${pieces.map((_, index) => `instr(term, ?${index + 7})`).join(' OR ')})
-     UNION ALL SELECT 'sound', term FROM search_term WHERE sound IN ${ID_LIST_SQL.replace('?', '?3')}
-     UNION ALL SELECT 'related', term FROM search_term WHERE term IN ${ID_LIST_SQL.replace('?', '?4')}
+     WHERE term_length BETWEEN ${term.length - maxEditCount} AND ${term.length + maxEditCount}
+       AND ${getBitCountSql(missingLettersSql, maxEditCount)} AND ${getBitCountSql(extraLettersSql, maxEditCount)}
+       AND (${pieces.map((_, index) => `instr(term, ?${index + 5})`).join(' OR ')})
+     UNION ALL SELECT 'sound', term FROM search_term WHERE sound IN (SELECT value FROM json_each(?1))
+     UNION ALL SELECT 'related', term FROM search_term WHERE term IN (SELECT value FROM json_each(?2))
      UNION ALL SELECT 'incomplete', term FROM search_term
-     WHERE ?2 >= ${MIN_INCOMPLETE_WORD_LENGTH} AND NOT EXISTS (SELECT 1 FROM search_term WHERE term >= ?5 AND term < ?5 || char(1114111))
-       AND term > ?6 AND term < ?6 || char(1114111) AND +term_length > ?2 AND ${getBitCountSql('(?1 & ~letter_mask)', 1)}`,
-    [getLetterMask(term), term.length, JSON.stringify(getSoundCodes(term)), JSON.stringify(relatedTerms), term, term.slice(0, 2), ...pieces]
+     WHERE ${term.length >= MIN_INCOMPLETE_WORD_LENGTH} AND NOT EXISTS (SELECT 1 FROM search_term WHERE ${startsWithSql('?3')})
+       AND ${startsWithSql('?4')} AND +term_length > ${term.length} AND ${getBitCountSql(missingLettersSql, 1)}`,
+    [JSON.stringify(getSoundCodes(term)), JSON.stringify(relatedTerms), term, term.slice(0, 2), ...pieces]
   )
 }
 
 /** @returns {number} Infinity if the candidate is out of reach. */
 function getCandidateCost (term, candidate, maxEditCount) {
   if (candidate.source === 'related') return INFLECTION_COST
-  if (candidate.source === 'incomplete') {
-    const isNear = [0, 1, -1].some((lengthChange) => countEdits(term, candidate.term.slice(0, term.length + lengthChange)) <= 1)
-    return isNear ? 1 + INCOMPLETE_WORD_COST : Infinity
-  }
-  const editCount = countEdits(term, candidate.term)
-  if (candidate.source === 'typo') return editCount <= maxEditCount ? editCount : Infinity
+  if (candidate.source === 'incomplete') return isWithinEdits(term, candidate.term, 1, true) ? INCOMPLETE_WORD_COST : Infinity
+  if (isWithinEdits(term, candidate.term, 1)) return 1
+  if (candidate.source === 'typo') return maxEditCount === 2 && isWithinEdits(term, candidate.term, 2) ? 2 : Infinity
+  const editCount = getEditDistance(term, candidate.term).steps
   // Metaphone drops vowels, so short unrelated words often share a code.
-  return editCount <= Math.max(term.length, candidate.term.length) / 2 ? SOUND_COST + editCount / 100 : Infinity
+  return editCount <= Math.ceil(Math.max(term.length, candidate.term.length) / 2) ? SOUND_COST + editCount / 100 : Infinity
 }
 
 async function findCorrections (database, word, term) {

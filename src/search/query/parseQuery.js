@@ -30,7 +30,7 @@ const MIN_JOINED_LENGTH = 4
 const MIN_TYPE_PREFIX_LENGTH = 4
 const MIN_NATIONAL_NUMBER_LENGTH = 7
 const CONJUNCTIONS = new Set(['with', 'and'])
-const PREPOSITIONS = new Set(['in', 'on', 'at', 'of', 'from', 'the', 'during', 'about', 'around', 'born', 'died', 'with'])
+const PREPOSITIONS = new Set(['in', 'on', 'at', 'of', 'from', 'the', 'during', 'about', 'around', 'circa', 'c', 'abt', 'born', 'died', 'with'])
 
 /** Returns the text that the offsets of clauses and spans refer to. */
 export function normalizeQueryText (queryText) {
@@ -114,7 +114,8 @@ function removeLinkingWords (text, clauses) {
     const isLinking = term !== null && (
       (term === 's' && previousClause && /['’ʼ]/.test(text[clause.start - 1])) ||
       (CONJUNCTIONS.has(term) && previousClause && nextClause) ||
-      (PREPOSITIONS.has(term) && (nextClause?.facets.length > 0 || followsFacet))
+      (PREPOSITIONS.has(term) && nextClause && (nextClause.facets.length > 0 || followsFacet)) ||
+      (followsFacet && /^with?$/.test(term))
     )
     if (!isLinking) keptClauses.unshift(clause)
   }

@@ -53,3 +53,17 @@ export function getRankGroups (kind, query) {
   const groups = kind === 'person' ? getPersonGroups(query) : getMemoryGroups(query)
   return groups.filter((group, index) => group.expression !== groups[index + 1]?.expression || group.table !== groups[index + 1].table)
 }
+
+/**
+ * Ranks approximate matches by column, and the closest corrections before the others. The last two groups match
+ * every result of `closestQuery` and of `widestQuery`.
+ * @returns {RankGroup[]}
+ */
+export function getApproximateRankGroups (kind, { closestQuery, widestQuery }) {
+  return [
+    matchClauses(closestQuery.clauses, { columns: 'heading' }),
+    matchClauses(closestQuery.clauses, { columns: 'heading alias' }),
+    matchClauses(closestQuery.clauses),
+    matchClauses(widestQuery.clauses)
+  ].map((expression) => ({ table: `search_${kind}`, expression }))
+}

@@ -1,7 +1,7 @@
 import { correctQuery } from './corrections.js'
 import { resolveFilters } from './filters.js'
 import { matchAll, matchClauses } from './matchExpression.js'
-import { getRankGroups } from './rankGroups.js'
+import { getApproximateRankGroups, getRankGroups } from './rankGroups.js'
 
 /**
  * The results of one kind. Exact sections come before approximate ones.
@@ -10,8 +10,17 @@ import { getRankGroups } from './rankGroups.js'
  * @typedef {{ kind: 'person' | 'memory', id: string, isApproximate: boolean }} Hit
  */
 
-/** With this many exact results the words were probably typed as meant, and near misses would be noise. */
 const MIN_SUFFICIENT_RESULT_COUNT = 5
+
+/**
+ * With many exact results the words were probably typed as meant, and near misses would be noise.
+ * Several words that are found together are no accident either, unless they are a name, which has many spellings.
+ */
+function needsCorrection (query, exactSections) {
+  const exactCount = exactSections.reduce((sum, section) => sum + section.count, 0)
+  const hasPerson = exactSections.some((section) => section.kind === 'person' && section.count > 0)
+  return exactCount === 0 || (exactCount < MIN_SUFFICIENT_RESULT_COUNT && (query.clauses.length === 1 || hasPerson))
+}
 
 /** @param {import('./rankGroups.js').RankGroup[]} groups */
 async function countMatches (database, groups) {
@@ -48,14 +57,8 @@ async function planExactSections (database, scopes, query) {
 
 async function planApproximateSections (database, scopes, { query, closestQuery, widestQuery }) {
   const exactExpression = matchClauses(query.clauses)
-  const groupLists = scopes.map((scope) => {
-    const table = `search_${scope.kind}`
-    // A memory's title can match a correction while its story matches exactly, so the exclusion needs the table of whole documents.
-    return [...getFilteredGroups(scope, closestQuery), getFilteredGroups(scope, widestQuery).at(-1)].map((group) => {
-      const columnFilter = group.table === table ? '' : '{heading alias facet}: '
-      return { table, expression: `(${columnFilter}(${group.expression})) NOT (${exactExpression})` }
-    })
-  })
+  const groupLists = scopes.map(({ kind, filterExpressions }) => getApproximateRankGroups(kind, { closestQuery, widestQuery })
+    .map(({ table, expression }) => ({ table, expression: `(${matchAll([expression, ...filterExpressions])}) NOT (${exactExpression})` })))
   const counts = await countMatches(database, groupLists.flatMap((groups) => groups.slice(-2)))
   const sections = scopes.map(({ kind }, index) => ({
     kind,
@@ -76,7 +79,8 @@ async function selectHits (database, sections, { limit, offset }) {
     const endIndex = Math.min(offset + limit - sectionOffset, count)
     sectionOffset += count
     if (startIndex >= endIndex) continue
-    for (const id of await selectRankedIds(database, groups, { startIndex, endIndex })) hits.push({ kind, id, isApproximate })
+    const ids = await selectRankedIds(database, count === 1 ? groups.slice(-1) : groups, { startIndex, endIndex })
+    for (const id of ids) hits.push({ kind, id, isApproximate })
   }
   return hits
 }
@@ -93,8 +97,7 @@ export async function runQuery (database, query, { kinds, filters, limit, offset
   if (scopes.length === 0) return { sections: [], hits: [], correctedQuery: null }
 
   const exactSections = await planExactSections(database, scopes, query)
-  const exactCount = exactSections.reduce((sum, section) => sum + section.count, 0)
-  const corrections = exactCount < MIN_SUFFICIENT_RESULT_COUNT ? await correctQuery(database, query) : null
+  const corrections = needsCorrection(query, exactSections) ? await correctQuery(database, query) : null
   const approximateSections = corrections ? await planApproximateSections(database, scopes, { query, ...corrections }) : []
   const sections = [...exactSections, ...approximateSections].filter((section) => section.count > 0)
   return {

@@ -23,11 +23,9 @@ export function describeMatch ({ title, isName, getFields }, patterns) {
   const requiredPatterns = patterns.filter((pattern) => matchedWords[pattern.clauseIndex] === undefined)
   if (requiredPatterns.length === 0) return description
 
-  for (const field of getFields()) {
-    const snippet = field.column !== 'heading' && field.text !== '' && findSnippet(field, { patterns, requiredPatterns })
-    if (snippet) return { ...description, snippet: { fieldName: field.name, ...highlightText(snippet.text, snippet.matches) } }
-  }
-  return description
+  const fields = getFields().filter((field) => field.column !== 'heading' && field.text !== '')
+  const snippet = findSnippet(fields, { patterns, requiredPatterns })
+  return snippet ? { ...description, snippet: { fieldName: snippet.fieldName, ...highlightText(snippet.text, snippet.matches) } } : description
 }
 
 /**

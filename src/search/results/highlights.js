@@ -26,29 +26,33 @@ export function createPatterns (clauses) {
   ])
 }
 
+/** Returns true if `pattern` matches the tokens from `firstIndex` on. */
+function matchesTokens ({ terms, isPrefix }, tokens, firstIndex) {
+  return terms.every((term, index) => {
+    const tokenTerm = tokens[firstIndex + index]?.term ?? ''
+    return isPrefix && index === terms.length - 1 ? tokenTerm.startsWith(term) : tokenTerm === term
+  })
+}
+
 /** @returns {Match[]} In no particular order. */
 export function findMatches (text, patterns, { isName = false } = {}) {
   const tokens = tokenizeText(text)
-  const variants = isName ? [...getVariants(text, tokens), ...getNameVariants(tokens)] : getVariants(text, tokens)
   const matches = []
-  for (const { clauseIndex, isPrefix, terms } of patterns) {
-    const leadingCount = terms.length - 1
-    const lastTerm = terms[leadingCount]
-    const matchesLastTerm = (term) => isPrefix ? term.startsWith(lastTerm) : term === lastTerm
-    const matchedStarts = new Set()
-    for (let index = leadingCount; index < tokens.length; index++) {
-      if (!matchesLastTerm(tokens[index].term)) continue
-      const firstIndex = index - leadingCount
-      if (!terms.every((term, termIndex) => termIndex === leadingCount || tokens[firstIndex + termIndex].term === term)) continue
-      matchedStarts.add(tokens[firstIndex].start)
-      matches.push({ clauseIndex, start: tokens[firstIndex].start, end: getPrefixEnd(text, tokens[index], lastTerm.length) })
+  for (const pattern of patterns) {
+    const { clauseIndex, terms } = pattern
+    const firstCharacter = terms[0][0]
+    for (let index = 0; index < tokens.length; index++) {
+      if (tokens[index].term[0] !== firstCharacter || !matchesTokens(pattern, tokens, index)) continue
+      matches.push({ clauseIndex, start: tokens[index].start, end: getPrefixEnd(text, tokens[index + terms.length - 1], terms.at(-1).length) })
     }
-    if (leadingCount > 0) continue
-    for (const { term, start, end } of variants) {
-      if (!matchesLastTerm(term) || matchedStarts.has(start)) continue
-      matchedStarts.add(start)
-      matches.push({ clauseIndex, start, end })
-    }
+  }
+
+  const unmatchedPatterns = patterns.filter(({ clauseIndex }) => !matches.some((match) => match.clauseIndex === clauseIndex))
+  if (unmatchedPatterns.length === 0) return matches
+  const variants = isName ? [...getVariants(text, tokens), ...getNameVariants(tokens)] : getVariants(text, tokens)
+  for (const pattern of unmatchedPatterns) {
+    const variant = pattern.terms.length === 1 && variants.find((_, index) => matchesTokens(pattern, variants, index))
+    if (variant) matches.push({ clauseIndex: pattern.clauseIndex, start: variant.start, end: variant.end })
   }
   return matches
 }

@@ -1,7 +1,7 @@
 import { findMatches, mergeRanges } from './highlights.js'
 
-const LEADING_LENGTH = 24
-const SNIPPET_LENGTH = 110
+const LEADING_LENGTH = 20
+const SNIPPET_LENGTH = 80
 const SCAN_LENGTH = 2000
 const SCAN_OVERLAP = 200
 
@@ -27,10 +27,11 @@ function cutExcerpt (text, matchStart) {
 /** Finds a term that is written as typed, which spares folding a whole story. */
 function findLiteralStart (text, patterns) {
   const lowerCaseText = text.toLowerCase()
-  for (const { terms } of patterns) {
+  const isLetterAt = (index) => lowerCaseText.charAt(index) !== lowerCaseText.charAt(index).toUpperCase()
+  for (const { terms, isPrefix } of patterns) {
     const phrase = terms.join(' ')
     for (let index = lowerCaseText.indexOf(phrase); index !== -1; index = lowerCaseText.indexOf(phrase, index + 1)) {
-      if (index === 0 || lowerCaseText[index - 1] === ' ') return index
+      if (!isLetterAt(index - 1) && (isPrefix || !isLetterAt(index + phrase.length))) return index
     }
   }
   return null
@@ -46,17 +47,21 @@ function findFoldedStart (text, patterns, options) {
 }
 
 /**
- * Returns the part of a field around its first match of `requiredPatterns`, with all matches of `patterns` in that part.
- * @param {import('../fields.js').SearchField} field
- * @returns {{ text: string, matches: import('./highlights.js').Match[] } | null} null if no required pattern matches.
+ * Returns the part of one of `fields` around its first match of `requiredPatterns`, with all matches of `patterns` in that part.
+ * @param {import('../fields.js').SearchField[]} fields In order of preference.
+ * @returns {{ fieldName: string, text: string, matches: import('./highlights.js').Match[] } | null} null if no required pattern matches.
  */
-export function findSnippet (field, { patterns, requiredPatterns }) {
-  for (const findStart of [findLiteralStart, findFoldedStart]) {
+export function findSnippet (fields, { patterns, requiredPatterns }) {
+  const attempts = [
+    ...fields.map((field) => ({ field, findStart: field.text.length > SNIPPET_LENGTH ? findLiteralStart : findFoldedStart })),
+    ...fields.filter((field) => field.text.length > SNIPPET_LENGTH).map((field) => ({ field, findStart: findFoldedStart }))
+  ]
+  for (const { field, findStart } of attempts) {
     const start = findStart(field.text, requiredPatterns, field)
     if (start === null) continue
     const text = cutExcerpt(field.text, start)
     const matches = findMatches(text, patterns, field)
-    if (matches.length > 0) return { text, matches }
+    if (matches.length > 0) return { fieldName: field.name, text, matches }
   }
   return null
 }

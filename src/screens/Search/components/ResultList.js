@@ -1,12 +1,15 @@
-import { FlashList } from '@shopify/flash-list'
 import { memo, useEffect, useMemo, useRef } from 'react'
+import { FlatList } from 'react-native'
 import { SectionHeader, Text } from '../../../components/ui/index.js'
 import { useStyles } from '../../../theme/index.js'
 import { KIND_LABELS } from '../filterLabels.js'
 import { MemoryResult, PersonResult } from './ResultRows.js'
 
-/** FlashList would keep the old first row in view, although the rows of a new query are unrelated to it. */
-const NO_POSITION_MAINTENANCE = { disabled: true }
+/** A first page with its headers, so that one render shows it. */
+const INITIAL_ROW_COUNT = 12
+
+/** Rows are keyed by position, so a keystroke updates their text and mounts nothing. */
+const getItemKey = (item, index) => String(index)
 
 function createItems ({ results, correction }) {
   return results.flatMap((result, index) => {
@@ -21,27 +24,31 @@ function createItems ({ results, correction }) {
 export const ResultList = memo(function ResultList ({ page, onEndReached, onOpenResult }) {
   const styles = useStyles(createStyles)
   const listRef = useRef(null)
+  const isScrolledRef = useRef(false)
   const items = useMemo(() => createItems(page), [page])
   const { queryText, filters, correction } = page
 
   useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false })
+    if (isScrolledRef.current) listRef.current.scrollToOffset({ offset: 0, animated: false })
   }, [queryText, filters])
 
   function renderItem ({ item }) {
     if (item.type === 'header') return <SectionHeader title={item.title} style={styles.header} />
     const Result = item.type === 'person' ? PersonResult : MemoryResult
-    return <Result result={item.result} onPress={() => onOpenResult(item.result, correction ?? queryText)} />
+    return <Result result={item.result} recentText={correction ?? queryText} onOpen={onOpenResult} />
   }
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={items}
       renderItem={renderItem}
-      getItemType={(item) => item.type}
-      maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
+      keyExtractor={getItemKey}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={5}
+      onEndReachedThreshold={0.1}
       onEndReached={onEndReached}
+      onScroll={({ nativeEvent }) => { isScrolledRef.current = nativeEvent.contentOffset.y > 0 }}
       keyboardDismissMode='on-drag'
       keyboardShouldPersistTaps='handled'
       contentContainerStyle={styles.content}

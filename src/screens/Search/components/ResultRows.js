@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { MemoryRow } from '../../../components/memories/MemoryRow.js'
 import { PersonRow } from '../../../components/people/PersonRow.js'
 import { HighlightedText } from '../../../components/search/HighlightedText.js'
@@ -10,13 +11,18 @@ function Snippet ({ snippet }) {
   return <>{SNIPPET_PREFIXES[snippet.fieldName]}<HighlightedText {...snippet} /></>
 }
 
-export function PersonResult ({ result: { person, title, snippet }, onPress }) {
+// The list renders again as it scrolls and measures, so rows are memoised.
+
+export const PersonResult = memo(function PersonResult ({ result, recentText, onOpen }) {
+  const { person, title, snippet } = result
   const isRelationLabel = snippet?.fieldName === 'relationLabel'
   const details = getPersonSubtitle(isRelationLabel ? { ...person, relationLabel: '' } : person)
   const subtitle = snippet ? <><Snippet snippet={snippet} />{details && `${isRelationLabel ? ' · ' : '\n'}${details}`}</> : details
-  return <PersonRow person={person} title={<HighlightedText {...title} />} subtitle={subtitle} onPress={onPress} />
-}
+  return <PersonRow person={person} title={<HighlightedText {...title} />} subtitle={subtitle} onPress={() => onOpen(result, recentText)} />
+})
 
-export function MemoryResult ({ result: { memory, title, snippet }, onPress }) {
-  return <MemoryRow memory={memory} title={<HighlightedText {...title} />} subtitle={snippet ? <Snippet snippet={snippet} /> : undefined} onPress={onPress} />
-}
+export const MemoryResult = memo(function MemoryResult ({ result, recentText, onOpen }) {
+  const { memory, title, snippet } = result
+  const subtitle = snippet ? <Snippet snippet={snippet} /> : undefined
+  return <MemoryRow memory={memory} title={<HighlightedText {...title} />} subtitle={subtitle} onPress={() => onOpen(result, recentText)} />
+})
