@@ -4,7 +4,7 @@ import { useLibrary, useToday } from '../../hooks/index.js'
 import { SEARCH_TOPICS } from '../../services/search/searchService.js'
 
 /** Each keystroke loads one screenful; scrolling loads more at a time. */
-const FIRST_PAGE_SIZE = 10
+const FIRST_PAGE_SIZE = 12
 const LATER_PAGE_SIZE = 40
 
 function mergePages ({ pages }) {

@@ -1,12 +1,12 @@
 import { memo, useEffect, useMemo, useRef } from 'react'
-import { FlatList } from 'react-native'
+import { FlatList, View } from 'react-native'
 import { SectionHeader, Text } from '../../../components/ui/index.js'
 import { useStyles } from '../../../theme/index.js'
 import { KIND_LABELS } from '../filterLabels.js'
 import { MemoryResult, PersonResult } from './ResultRows.js'
 
 /** A first page with its headers, so that one render shows it. */
-const INITIAL_ROW_COUNT = 12
+const INITIAL_ROW_COUNT = 14
 
 /** Rows are keyed by position, so a keystroke updates their text and mounts nothing. */
 const getItemKey = (item, index) => String(index)
@@ -21,6 +21,12 @@ function createItems ({ results, correction }) {
   })
 }
 
+/** A covered screen can measure as empty. The list must not take that for the size of its rows, or it loses its position. */
+function ResultCell ({ onLayout, onFocusCapture, style, children }) {
+  const handleLayout = (event) => event.nativeEvent.layout.width > 0 && onLayout?.(event)
+  return <View onLayout={handleLayout} onFocusCapture={onFocusCapture} style={style}>{children}</View>
+}
+
 export const ResultList = memo(function ResultList ({ page, onEndReached, onOpenResult }) {
   const styles = useStyles(createStyles)
   const listRef = useRef(null)
@@ -29,6 +35,7 @@ export const ResultList = memo(function ResultList ({ page, onEndReached, onOpen
   const { queryText, filters, correction } = page
 
   useEffect(() => {
+    // A scroll command forces a layout, which most keystrokes can do without.
     if (isScrolledRef.current) listRef.current.scrollToOffset({ offset: 0, animated: false })
   }, [queryText, filters])
 
@@ -49,6 +56,7 @@ export const ResultList = memo(function ResultList ({ page, onEndReached, onOpen
       onEndReachedThreshold={0.1}
       onEndReached={onEndReached}
       onScroll={({ nativeEvent }) => { isScrolledRef.current = nativeEvent.contentOffset.y > 0 }}
+      CellRendererComponent={ResultCell}
       keyboardDismissMode='on-drag'
       keyboardShouldPersistTaps='handled'
       contentContainerStyle={styles.content}
