@@ -1,8 +1,9 @@
 import { memo, useEffect, useMemo, useRef } from 'react'
-import { FlatList, View } from 'react-native'
+import { FlatList } from 'react-native'
 import { SectionHeader, Text } from '../../../components/ui/index.js'
 import { useStyles } from '../../../theme/index.js'
 import { KIND_LABELS } from '../filterLabels.js'
+import { COVERED_LIST_PROPS } from './coveredListProps.js'
 import { MemoryResult, PersonResult } from './ResultRows.js'
 
 /** A first page with its headers, so that one render shows it. */
@@ -19,12 +20,6 @@ function createItems ({ results, correction }) {
     const label = KIND_LABELS[result.kind]
     return [{ type: 'header', title: result.isApproximate && !correction ? `${label} with a similar spelling` : label }, item]
   })
-}
-
-/** A covered screen can measure as empty. The list must not take that for the size of its rows, or it loses its position. */
-function ResultCell ({ onLayout, onFocusCapture, style, children }) {
-  const handleLayout = (event) => event.nativeEvent.layout.width > 0 && onLayout?.(event)
-  return <View onLayout={handleLayout} onFocusCapture={onFocusCapture} style={style}>{children}</View>
 }
 
 export const ResultList = memo(function ResultList ({ page, onEndReached, onOpenResult }) {
@@ -56,7 +51,7 @@ export const ResultList = memo(function ResultList ({ page, onEndReached, onOpen
       onEndReachedThreshold={0.1}
       onEndReached={onEndReached}
       onScroll={({ nativeEvent }) => { isScrolledRef.current = nativeEvent.contentOffset.y > 0 }}
-      CellRendererComponent={ResultCell}
+      {...COVERED_LIST_PROPS}
       keyboardDismissMode='on-drag'
       keyboardShouldPersistTaps='handled'
       contentContainerStyle={styles.content}
