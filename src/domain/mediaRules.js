@@ -44,3 +44,8 @@ export function getCropRectangle ({ width, height }, { x, y, w, h } = { x: 0, y:
   const clampLength = (length, maxLength) => Math.min(Math.max(1, Math.round(length)), maxLength)
   return { left, top, width: clampLength(w * width, width - left), height: clampLength(h * height, height - top) }
 }
+
+/** Returns width over height for a tile, within the range that still looks good in a column. */
+export function getAspectRatio ({ width, height }) {
+  return width && height ? Math.min(Math.max(width / height, 3 / 4), 16 / 9) : 4 / 3
+}

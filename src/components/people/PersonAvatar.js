@@ -1,6 +1,8 @@
+import { useMediaImage } from '../media/useMediaFile.js'
 import { Avatar } from '../ui/index.js'
 
 /** @param {{ person: import('../../services/people/peopleService.js').Person, size?: number }} props */
 export function PersonAvatar ({ person, size, style }) {
-  return <Avatar id={person.id} name={person.name} size={size} style={style} />
+  const { data: uri } = useMediaImage(person.portrait, 'thumbnail')
+  return <Avatar id={person.id} name={person.name} uri={uri} size={size} style={style} />
 }

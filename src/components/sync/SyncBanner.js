@@ -1,15 +1,17 @@
 import { useRouter } from 'expo-router'
 import { useSyncState } from '../../hooks/useSyncState.js'
+import { useUploads } from '../../hooks/useUploads.js'
 import { useStyles } from '../../theme/index.js'
 import { Banner } from '../ui/Banner.js'
-import { getSyncNotice } from './syncMessages.js'
+import { getSyncNotice, getUploadNotice } from './syncMessages.js'
 import { useSyncRemedy } from './useSyncRemedy.js'
 
 /** The one app-wide banner for queued work. Header renders it, and it opens the queue. */
 export function SyncBanner () {
   const styles = useStyles(createStyles)
   const router = useRouter()
-  const notice = getSyncNotice(useSyncState())
+  const uploads = useUploads()
+  const notice = getSyncNotice(useSyncState()) ?? getUploadNotice(uploads)
   const action = useSyncRemedy(notice?.remedy)
   if (!notice) return null
   return <Banner icon={notice.icon} tone={notice.tone} message={notice.message} action={action} onPress={() => router.push('/sync')} style={styles.banner} />

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router'
 import { View } from 'react-native'
 import { useSyncState } from '../../hooks/index.js'
+import { useUploads } from '../../hooks/useUploads.js'
 import { useStyles, useTheme } from '../../theme/index.js'
 import { Icon, Text, Touchable } from '../ui/index.js'
 import { getSyncSummary } from './syncMessages.js'
@@ -13,7 +14,7 @@ export function SyncStatusPill ({ isLibraryEmpty = false }) {
   const { colors } = useTheme()
   const styles = useStyles(createStyles)
   const router = useRouter()
-  const { icon, label, tone, isSaved } = getSyncSummary(useSyncState())
+  const { icon, label, tone, isSaved } = getSyncSummary(useSyncState(), useUploads())
   return (
     <Touchable onPress={() => router.push('/sync')} style={styles.target}>
       <View style={[styles.pill, { backgroundColor: colors[`${tone}Container`] }]}>

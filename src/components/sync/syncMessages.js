@@ -27,14 +27,29 @@ export function getSyncNotice ({ phase, hasSynced, pendingCount, receivedCount, 
 }
 
 /**
+ * Returns what the banner should say about uploads, or null if none is waiting.
+ * @param {import('../../services/media/uploadService.js').UploadQueueState['uploads']} uploads
+ */
+export function getUploadNotice (uploads) {
+  const failedUploads = uploads.filter((upload) => upload.uploadState === 'failed')
+  if (failedUploads.some((upload) => upload.errorCode === 'storage_limit_exceeded')) {
+    return { icon: 'alert-circle-outline', message: `Storage is full. ${formatCount(failedUploads.length, 'file')} can’t be backed up.`, tone: 'error', remedy: 'upgrade' }
+  }
+  if (failedUploads.length > 0) return { icon: 'alert-circle-outline', message: `${formatCount(failedUploads.length, 'file')} couldn’t be uploaded.`, tone: 'error' }
+  if (uploads.length > 0) return { icon: 'cloud-upload-outline', message: `Backing up ${formatCount(uploads.length, 'file')}…`, tone: 'secondary' }
+  return null
+}
+
+/**
  * Returns the sync state in a few words.
  * @param {import('../../sync/syncEngine.js').SyncState} syncState
  * @returns {{ icon: string, label: string, tone: 'secondary' | 'warning', isSaved?: boolean }}
  */
-export function getSyncSummary ({ phase, hasSynced, pendingCount }) {
+export function getSyncSummary ({ phase, hasSynced, pendingCount }, uploads = []) {
   if (phase === 'offline') return { icon: 'cloud-offline', label: 'Offline', tone: 'warning' }
-  if (['retrying', 'failed', 'signInRequired'].includes(phase)) return { icon: 'phone-portrait', label: 'Saved on this phone', tone: 'warning' }
-  if (pendingCount > 0) return { icon: 'sync', label: 'Saving…', tone: 'secondary' }
+  const isStalled = ['retrying', 'failed', 'signInRequired'].includes(phase) || uploads.some((upload) => upload.uploadState === 'failed')
+  if (isStalled) return { icon: 'phone-portrait', label: 'Saved on this phone', tone: 'warning' }
+  if (pendingCount > 0 || uploads.length > 0) return { icon: 'sync', label: 'Saving…', tone: 'secondary' }
   if (!hasSynced) return { icon: 'sync', label: 'Syncing…', tone: 'secondary' }
   return { icon: 'lock-closed', label: 'All saved', tone: 'secondary', isSaved: true }
 }

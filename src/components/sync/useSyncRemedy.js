@@ -6,5 +6,6 @@ export function useSyncRemedy (remedy) {
   const router = useRouter()
   const { sync } = useLibrary()
   if (remedy === 'retry') return { label: 'Retry', onPress: sync.retrySync }
+  if (remedy === 'upgrade') return { label: 'See plans', onPress: () => router.push('/plans') }
   if (remedy === 'signIn') return { label: 'Sign in', onPress: () => router.push('/renew-session') }
 }

@@ -1,5 +1,6 @@
 import { useLocalSearchParams, useRouter } from 'expo-router'
 import { View } from 'react-native'
+import { AudioPlayer } from '../../components/media/AudioPlayer.js'
 import { MemoryThumbnail } from '../../components/memories/MemoryThumbnail.js'
 import { Story } from '../../components/memories/Story.js'
 import { MissingRecord } from '../../components/MissingRecord.js'
@@ -11,6 +12,7 @@ import { MEMORY_TYPE_LABELS, getMemoryTitle } from '../../domain/memoryText.js'
 import { joinDetails } from '../../domain/personText.js'
 import { useMemory } from '../../hooks/useMemories.js'
 import { useStyles } from '../../theme/index.js'
+import { MemoryGallery, MemoryPicture } from './components/MemoryGallery.js'
 import { MemoryMenuButton } from './components/MemoryMenuButton.js'
 
 export default function MemoryDetail () {
@@ -36,9 +38,10 @@ export default function MemoryDetail () {
 function MemoryContent ({ memory, onEdit }) {
   const router = useRouter()
   const styles = useStyles(createStyles)
+  const [firstPicture, ...otherPictures] = memory.media.filter((media) => media.kind !== 'audio')
   return (
     <View style={styles.content}>
-      <MemoryThumbnail memory={memory} />
+      {firstPicture ? <MemoryPicture media={firstPicture} /> : <MemoryThumbnail memory={memory} />}
       <View>
         <Text variant='overline'>{joinDetails([MEMORY_TYPE_LABELS[memory.type], formatDate(memory.date) || 'Undated'])}</Text>
         <Text role='heading' variant='display'>{getMemoryTitle(memory)}</Text>
@@ -46,7 +49,9 @@ function MemoryContent ({ memory, onEdit }) {
           {memory.people.map((person) => <PersonChip key={person.id} person={person} onPress={() => router.push(`/person/${person.id}`)} />)}
         </View>
       </View>
+      {memory.media.filter((media) => media.kind === 'audio').map((media) => <AudioPlayer key={media.id} media={media} />)}
       {memory.body.trim() ? <Story body={memory.body} /> : <Button variant='secondary' icon='create-outline' label='Write the story' onPress={onEdit} />}
+      {otherPictures.length > 0 && <MemoryGallery mediaItems={otherPictures} />}
     </View>
   )
 }

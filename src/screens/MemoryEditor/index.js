@@ -8,6 +8,6 @@ export default function MemoryEditor () {
   const { id, personId, title = '' } = useLocalSearchParams()
   const today = useToday()
   const query = useMemory(id)
-  if (!id) return <MemoryForm initialValues={{ type: 'moment', title, body: '', date: today, personIds: personId ? [personId] : [] }} />
+  if (!id) return <MemoryForm initialValues={{ type: 'moment', title, body: '', date: today, personIds: personId ? [personId] : [], media: [] }} />
   return <EditorLoader query={query} noun='memory'>{(memory) => <MemoryForm initialValues={memory} originalMemory={memory} />}</EditorLoader>
 }

@@ -8,11 +8,13 @@ import { usePerson } from '../../hooks/usePeople.js'
 import { useTheme } from '../../theme/index.js'
 import { AboutTab } from './components/AboutTab.js'
 import { PersonSummary, PersonSummarySkeleton } from './components/PersonSummary.js'
+import { PhotosTab } from './components/PhotosTab.js'
 import { TimelineTab } from './components/TimelineTab.js'
 
 /** Each tab is a scrolling view that receives `person`, and the `header` to put at its top. */
 const TABS = [
   { value: 'timeline', label: 'Timeline', Content: TimelineTab },
+  { value: 'photos', label: 'Photos', Content: PhotosTab },
   { value: 'about', label: 'About', Content: AboutTab }
 ]
 

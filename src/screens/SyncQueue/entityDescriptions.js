@@ -53,6 +53,7 @@ const DESCRIPTIONS_BY_ENTITY = {
       People: memory.personIds.map((personId) => personNamesById.get(personId)).filter(Boolean).join(', ')
     })
   },
+  media: { label: 'Photo or recording', icon: 'image-outline', getTitle: (media) => media.caption },
   setting: { label: 'Setting', icon: 'settings-outline' }
 }
 

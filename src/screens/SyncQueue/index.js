@@ -2,10 +2,12 @@ import { SectionList, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { formatCount, Header, QueryBoundary, Screen, SectionHeader, Text } from '../../components/ui/index.js'
 import { useSyncState } from '../../hooks/index.js'
+import { useUploads } from '../../hooks/useUploads.js'
 import { useStyles, useTheme } from '../../theme/index.js'
 import { OtherVersionCard } from './components/OtherVersionCard.js'
 import { PendingChangeRow } from './components/PendingChangeRow.js'
 import { SyncOverview } from './components/SyncOverview.js'
+import { UploadRow } from './components/UploadRow.js'
 import { useQueueQuery } from './useQueueQuery.js'
 
 export default function SyncQueue () {
@@ -22,6 +24,7 @@ function QueueList ({ pendingChanges, otherVersions, personNamesById }) {
   const styles = useStyles(createStyles)
   const insets = useSafeAreaInsets()
   const unlistedCount = useSyncState().pendingCount - pendingChanges.length
+  const uploads = useUploads()
   const sections = [
     {
       key: 'otherVersions',
@@ -29,6 +32,7 @@ function QueueList ({ pendingChanges, otherVersions, personNamesById }) {
       data: otherVersions,
       renderItem: ({ item }) => <OtherVersionCard otherVersion={item} personNamesById={personNamesById} />
     },
+    { key: 'uploads', title: 'Photos, videos and recordings', data: uploads, renderItem: ({ item }) => <UploadRow upload={item} /> },
     {
       key: 'pendingChanges',
       title: 'Waiting to sync',
@@ -40,7 +44,7 @@ function QueueList ({ pendingChanges, otherVersions, personNamesById }) {
   return (
     <SectionList
       sections={sections}
-      keyExtractor={({ entity, id }) => `${entity}:${id}`}
+      keyExtractor={({ entity, id, mediaId }) => mediaId ?? `${entity}:${id}`}
       stickySectionHeadersEnabled={false}
       renderSectionHeader={({ section }) => <SectionHeader title={section.title} />}
       ListHeaderComponent={<SyncOverview isProminent={sections.length === 0} />}

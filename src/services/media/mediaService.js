@@ -1,5 +1,6 @@
 import { encodeBase64 } from '../../crypto/encoding.js'
 import { MAX_MEDIA_PER_MEMORY, assertMediaCountAllowed } from '../../domain/mediaRules.js'
+import { selectPicturesOfPerson } from '../../storage/personPictures.js'
 import { listRecords } from '../../storage/recordQueries.js'
 import { createDraftFactory } from './mediaDrafts.js'
 
@@ -16,7 +17,8 @@ export function createMediaEdit ({ id, ownerId, collectionId, updatedAt, ...draf
 }
 
 export function createMediaService (library) {
-  const { adapters, records, fileStore, userId, clock, createId } = library
+  const { adapters, database, records, fileStore, userId, clock, createId } = library
+  const createDraft = createDraftFactory(library)
   let unsubscribe
   let cleanup = Promise.resolve()
 
@@ -42,9 +44,15 @@ export function createMediaService (library) {
     cleanup = Promise.allSettled([cleanup.then(() => fileStore.removeUnlinkedFiles())])
   }
 
-  /** Calls `callback` with a decrypted copy at the best quality that this user can open, and removes it afterwards. */
-  async function withTemporaryCopy (media, callback) {
-    const role = media.files.original && (media.ownerId ?? userId) === userId ? 'original' : 'content'
+  /** Removes the files of those `mediaItems` that were not saved. */
+  const releaseDrafts = (mediaItems) => fileStore.removeUnlinkedFiles(mediaItems.flatMap((item) => item.fileIds))
+
+  /**
+   * Calls `callback` with a decrypted copy, and removes the copy afterwards.
+   * @param {'content' | 'original'} preferredRole `original` falls back to `content` unless this user kept one.
+   */
+  async function withTemporaryCopy (media, preferredRole, callback) {
+    const role = preferredRole === 'original' && media.files.original && media.ownerId === userId ? 'original' : 'content'
     const uri = await fileStore.createTemporaryCopy(media, role)
     try {
       return await callback({ uri, mimeType: media.files[role].mimeType })
@@ -54,11 +62,9 @@ export function createMediaService (library) {
   }
 
   return {
-    createDraft: createDraftFactory(library),
+    createDraft,
+    releaseDrafts,
     withTemporaryCopy,
-
-    /** Removes the files of those `mediaItems` that were not saved. */
-    releaseDrafts: (mediaItems) => fileStore.removeUnlinkedFiles(mediaItems.flatMap((item) => item.fileIds)),
 
     /** @returns {Promise<Map<string, Media[]>>} The media of each memory or person, in order. */
     async groupMediaByParent (parentIds) {
@@ -81,11 +87,18 @@ export function createMediaService (library) {
       return [...additionsAndChanges, ...originalItems.filter((original) => !mediaItems.some((item) => item.id === original.id)).map(createDeletion)]
     },
 
-    /** Saves `drafts` as photos of a person. With `isPortrait`, the first becomes the portrait. */
-    addPersonPhotos (personId, drafts, { isPortrait = false } = {}) {
-      const edits = drafts.map((draft, index) => createMediaEdit(draft, { personId, position: clock.getCurrentTime() + index }))
-      return records.commit(isPortrait ? [...edits, { entity: 'person', id: personId, fields: { coverMediaId: drafts[0].id } }] : edits)
+    /** Saves a picked photo as one of a person's own. @param {import('./mediaDrafts.js').ImageEdits & { isPortrait?: boolean }} [options] */
+    async addPersonPhoto (personId, asset, { isPortrait = false, ...imageEdits } = {}) {
+      const draft = await createDraft(asset, imageEdits)
+      const portraitEdits = isPortrait ? [{ entity: 'person', id: personId, fields: { coverMediaId: draft.id } }] : []
+      try {
+        await records.commit([createMediaEdit(draft, { personId, position: clock.getCurrentTime() }), ...portraitEdits])
+      } finally {
+        await releaseDrafts([draft])
+      }
     },
+
+    listPicturesOfPerson: (personId, page) => selectPicturesOfPerson(database, personId, page),
 
     /** A `mediaId` of null removes the portrait and keeps its photo. */
     setPortrait: (personId, mediaId) => records.commit([{ entity: 'person', id: personId, fields: { coverMediaId: mediaId } }]),

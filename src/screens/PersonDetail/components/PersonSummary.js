@@ -1,9 +1,9 @@
 import { View } from 'react-native'
-import { PersonAvatar } from '../../../components/people/PersonAvatar.js'
 import { Skeleton, Text } from '../../../components/ui/index.js'
 import { capitalize, getAgeText, getRelationText, joinDetails } from '../../../domain/personText.js'
 import { useToday } from '../../../hooks/index.js'
 import { useStyles } from '../../../theme/index.js'
+import { PortraitButton } from './PortraitButton.js'
 
 const PORTRAIT_SIZE = 112
 
@@ -13,9 +13,7 @@ export function PersonSummary ({ person }) {
   const details = joinDetails([person.nickname && `“${person.nickname}”`, getRelationText(person), getAgeText(person, today)])
   return (
     <View style={styles.summary}>
-      <View style={styles.frame}>
-        <PersonAvatar person={person} size={PORTRAIT_SIZE} />
-      </View>
+      <PortraitButton person={person} size={PORTRAIT_SIZE} />
       <Text role='heading' variant='display' align='center'>{person.name}</Text>
       {details !== '' && <Text color='textSecondary' align='center'>{capitalize(details)}</Text>}
     </View>
@@ -33,8 +31,7 @@ export function PersonSummarySkeleton () {
   )
 }
 
-const createStyles = ({ colors, radii, shadows, spacing }) => ({
+const createStyles = ({ spacing }) => ({
   summary: { alignItems: 'center' },
-  skeleton: { gap: spacing.md },
-  frame: { padding: spacing.xs, marginBottom: spacing.sm, borderRadius: radii.round, backgroundColor: colors.surface, boxShadow: shadows.floating }
+  skeleton: { gap: spacing.md }
 })

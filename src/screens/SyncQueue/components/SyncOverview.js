@@ -1,8 +1,9 @@
 import { View } from 'react-native'
-import { getSyncNotice, getSyncSummary } from '../../../components/sync/syncMessages.js'
+import { getSyncNotice, getSyncSummary, getUploadNotice } from '../../../components/sync/syncMessages.js'
 import { useSyncRemedy } from '../../../components/sync/useSyncRemedy.js'
 import { Banner, Button, formatCount, IconDisc, Text } from '../../../components/ui/index.js'
 import { useSyncState } from '../../../hooks/index.js'
+import { useUploads } from '../../../hooks/useUploads.js'
 import { useStyles } from '../../../theme/index.js'
 
 const EXPLANATIONS_BY_PHASE = {
@@ -18,8 +19,9 @@ export function SyncOverview ({ isProminent }) {
   const styles = useStyles(createStyles)
   const syncState = useSyncState()
   const { phase, quarantinedCount } = syncState
-  const { icon, label, tone } = getSyncSummary(syncState)
-  const remedy = useSyncRemedy(phase === 'retrying' ? 'retry' : getSyncNotice(syncState)?.remedy)
+  const uploads = useUploads()
+  const { icon, label, tone } = getSyncSummary(syncState, uploads)
+  const remedy = useSyncRemedy(phase === 'retrying' ? 'retry' : (getSyncNotice(syncState) ?? getUploadNotice(uploads))?.remedy)
   return (
     <View style={[styles.overview, isProminent && styles.prominent]}>
       <IconDisc icon={icon} tone={tone} size={isProminent ? 120 : 64} style={styles.disc} />

@@ -1,0 +1,3 @@
+import MediaViewer from '../../src/screens/MediaViewer/index.js'
+
+export default MediaViewer
