@@ -21,7 +21,8 @@ const createPhoneProject = (displayName, preset) => ({
 })
 
 export default {
-  testTimeout: 60_000,
+  // The first screen test of a run transforms the whole app, which takes minutes on a cold cache.
+  testTimeout: 300_000,
   projects: [
     {
       displayName: 'node',

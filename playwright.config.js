@@ -16,7 +16,7 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() }
+    launchOptions: { executablePath: findChromium(), args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'] }
   },
   projects: [
     { name: 'flows', testDir: 'e2e', testIgnore: '**/e2e/screenshots/**' },

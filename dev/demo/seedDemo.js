@@ -2,6 +2,7 @@ import { createAccountService } from '../../src/services/account/accountService.
 import { createNodeAdapters } from '../adapters/nodeAdapters.js'
 import { DEMO_PEOPLE } from './people.js'
 import { seedFamily } from './seedFamily.js'
+import { seedMedia } from './seedMedia.js'
 
 export const DEMO_PASSPHRASE = 'forty roses by the lake'
 
@@ -29,10 +30,14 @@ export async function seedDemo (server) {
   const accounts = await Promise.all(DEMO_LOGINS.map((login) => createDemoAccount(server, login)))
   const [maja, nils, rosa] = accounts.map((account) => account.getState().library)
 
-  await seedFamily(maja)
+  const family = await seedFamily(maja)
+  await seedMedia(maja, family)
   await nils.people.savePerson({ name: DEMO_PEOPLE.nils.name, birthDate: DEMO_PEOPLE.nils.birthDate, isSelf: true })
   await rosa.people.savePerson({ name: DEMO_PEOPLE.rosa.name, birthDate: DEMO_PEOPLE.rosa.birthDate, isSelf: true })
 
-  for (const library of [maja, nils, rosa]) await library.sync.synchronize()
+  for (const library of [maja, nils, rosa]) {
+    await library.sync.synchronize()
+    await library.uploads.uploadQueuedFiles()
+  }
   for (const account of accounts) await account.close()
 }

@@ -1,8 +1,15 @@
+import { createAsset, savePhotoMemory } from '../testing/createAssets.js'
+
 export const MARKER_TEXT = 'Zqxmarker'
 export const MARKER_DATES = ['1873-04-19', '1941-11-27']
 
 /** Each feature has one function that writes the markers into every field that it stores. */
 export const MARKER_WRITERS = [
+  async function writeMedia (library) {
+    const memory = await savePhotoMemory(library, { caption: MARKER_TEXT })
+    const recording = await library.media.createDraft(await createAsset(library, MARKER_TEXT, { kind: 'audio', mimeType: 'audio/mp4' }))
+    await library.memories.saveMemory({ media: [{ ...recording, date: MARKER_DATES[0] }] }, memory)
+  },
   async function writePeopleAndMemories ({ people, memories, settings }) {
     const textFieldNames = ['name', 'birthName', 'nickname', 'birthPlace', 'relationLabel', 'notes', 'phone', 'email', 'address']
     const personId = await people.savePerson({

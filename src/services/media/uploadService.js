@@ -56,9 +56,8 @@ export function createUploadService ({ api, account, database, records, sync, so
       isRunQueued = false
       clearTimeout(retryTimer)
       if (abortController?.signal.aborted) return
-      if (!sync.getState().isOnline) return refreshState()
       try {
-        await uploadQueuedFiles()
+        await (sync.getState().isOnline ? uploadQueuedFiles() : refreshState())
         failureCount = 0
       } catch {
         // The file is still queued, which the banner shows. There is no last attempt.
@@ -88,7 +87,7 @@ export function createUploadService ({ api, account, database, records, sync, so
       socket.on('account:changed', retryFailedUploads)
       unsubscribeCallbacks = [
         sync.subscribe(({ phase }) => phase === 'idle' && requestRun()),
-        records.subscribe(({ topics }) => topics.includes('media') && refreshState())
+        records.subscribe(({ topics }) => topics.includes('media') && Promise.allSettled([refreshState()]))
       ]
       requestRun()
     },
