@@ -8,6 +8,7 @@ import { browserImages } from './browserImages.js'
 import { browserMediaPicker } from './browserMediaPicker.js'
 import { BrowserVideoPlayer, browserAudio } from './browserPlayback.js'
 import { createBrowserStore } from './browserStore.js'
+import { createFakeBilling } from './fakeBilling.js'
 import { createFakeHaptics } from './fakeHaptics.js'
 
 /** The adapters of the browser preview. What they store is not encrypted, so the preview is for invented data. */
@@ -15,6 +16,7 @@ export function createBrowserAdapters ({ apiUrl }) {
   return {
     app: { version: packageJson.version, deviceName: 'Browser preview' },
     audio: browserAudio,
+    billing: createFakeBilling(createBrowserStore('billing')),
     crypto: createBrowserCrypto(),
     database: createBrowserDatabase(),
     fileExport: browserFileExport,

@@ -1,3 +1,4 @@
+import { createFakeBilling } from './fakeBilling.js'
 import { createFakeConnectivity } from './fakeConnectivity.js'
 import { createMemoryStore } from './memoryStore.js'
 import { createNodeCrypto } from './nodeCrypto.js'
@@ -14,6 +15,7 @@ export function createNodeAdapters ({ network, scryptCost } = {}) {
   const files = createNodeFiles()
   return {
     app: { version: '0.0.0', deviceName: 'Node' },
+    billing: createFakeBilling(),
     crypto: createNodeCrypto({ scryptCost }),
     database: createNodeDatabase(),
     files,

@@ -8,6 +8,7 @@ import { app, backgroundServices, getFastifyOptions } from '../src/app.js'
 import { createSmtpMailer } from '../src/mailer.js'
 import { createTemporaryDatabase, prepareDatabase } from './databases.js'
 import { createDevConfig } from './devConfig.js'
+import { createLocalBillingStore } from './localBillingStore.js'
 import { startSmtpServer } from './smtpServer.js'
 
 // Only a preview on this machine may call the API from a browser.
@@ -25,18 +26,19 @@ async function openDatabase (databaseUrl) {
 }
 
 /**
- * Starts the production app with a local SMTP server, CORS for the preview and relaxed rate limits.
+ * Starts the production app with a local SMTP server and billing store, CORS for the preview and relaxed rate limits.
  * @param {object} [options]
  * @param {string} [options.host]
  * @param {number} [options.port] Ephemeral by default.
  * @param {string} [options.databaseUrl] Created if missing, and migrated. By default a temporary database, which `close` drops.
  * @param {string} [options.mediaDirectory] By default a temporary directory, which `close` removes.
+ * @param {Record<string, string>} [options.environment] Further configuration variables, such as those of an S3 store.
  * @param {string} [options.logLevel]
  * @param {(line: string) => void} [options.onLog] Receives each log line. By default the log is discarded.
  * @param {(delivery: { email: string, code: string }) => void} [options.onCode] Receives each mailed sign-in code.
  * @returns {Promise<{ url: string, databaseUrl: string, mediaDirectory: string, getLatestCode: (email: string) => string | undefined, close: () => Promise<void> }>}
  */
-export async function startDevServer ({ host = '127.0.0.1', port = 0, databaseUrl, mediaDirectory, logLevel = 'info', onLog, onCode } = {}) {
+export async function startDevServer ({ host = '127.0.0.1', port = 0, databaseUrl, mediaDirectory, environment, logLevel = 'info', onLog, onCode } = {}) {
   const database = await openDatabase(databaseUrl)
   const codesByEmail = new Map()
   const smtpServer = await startSmtpServer(({ to: email, text }) => {
@@ -47,6 +49,7 @@ export async function startDevServer ({ host = '127.0.0.1', port = 0, databaseUr
   })
 
   const config = createDevConfig({
+    ...environment,
     DATABASE_URL: database.databaseUrl,
     MEDIA_DIRECTORY: mediaDirectory ?? await mkdtemp(join(tmpdir(), 'kinleaf-media-')),
     SMTP_URL: smtpServer.smtpUrl,
@@ -54,7 +57,7 @@ export async function startDevServer ({ host = '127.0.0.1', port = 0, databaseUr
   })
   const fastify = Fastify({ ...getFastifyOptions(config, { write: (line) => onLog?.(line) }), forceCloseConnections: true })
   fastify.register(cors, CORS_OPTIONS)
-  fastify.register(app, { config, mailer: createSmtpMailer(config) })
+  fastify.register(app, { config, mailer: createSmtpMailer(config), billingStores: { appStore: createLocalBillingStore() } })
   fastify.register(backgroundServices)
 
   async function close () {

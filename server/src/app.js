@@ -29,10 +29,11 @@ export function getFastifyOptions (config, logStream) {
   }
 }
 
-/** The API. It opens no connection before its first request. Options: `config` and `mailer`. */
-export const app = fastifyPlugin(async (fastify, { config, mailer }) => {
+/** The API. It opens no connection before its first request. Options: `config`, `mailer` and `billingStores`. */
+export const app = fastifyPlugin(async (fastify, { config, mailer, billingStores = {} }) => {
   fastify.decorate('config', config)
   fastify.decorate('mailer', mailer)
+  fastify.decorate('billingStores', billingStores)
   for (const plugin of [helmet, errorHandler, validation, openApi, database, fileStore, authentication, realtime]) {
     await fastify.register(plugin)
   }

@@ -15,10 +15,54 @@ function readInteger (environment, name, defaultValue) {
   return Number(text)
 }
 
+function assertVariablesSet (environment, names) {
+  const missingNames = names.filter((name) => !environment[name])
+  if (missingNames.length > 0) throw new Error(`missing environment variables: ${missingNames.join(', ')}`)
+}
+
+/** Reads variables that are set together, under the keys of `namesByKey`. Returns undefined if none is set. */
+function readGroup (environment, namesByKey) {
+  const names = Object.values(namesByKey)
+  if (!names.some((name) => environment[name])) return
+  assertVariablesSet(environment, names)
+  return Object.fromEntries(Object.entries(namesByKey).map(([key, name]) => [key, environment[name]]))
+}
+
+function readS3Config (environment) {
+  const credentials = readGroup(environment, { accessKeyId: 'S3_ACCESS_KEY_ID', secretAccessKey: 'S3_SECRET_ACCESS_KEY' })
+  if (credentials || environment.S3_ENDPOINT) assertVariablesSet(environment, ['S3_BUCKET'])
+  if (!environment.S3_BUCKET) return
+  return { bucket: environment.S3_BUCKET, endpoint: environment.S3_ENDPOINT || undefined, region: environment.S3_REGION || 'us-east-1', credentials }
+}
+
+function readAppStoreConfig (environment) {
+  const group = readGroup(environment, {
+    bundleId: 'APP_STORE_BUNDLE_ID',
+    appId: 'APP_STORE_APP_ID',
+    environment: 'APP_STORE_ENVIRONMENT',
+    issuerId: 'APP_STORE_ISSUER_ID',
+    keyId: 'APP_STORE_KEY_ID',
+    keyPath: 'APP_STORE_KEY_PATH',
+    rootCertificatePath: 'APP_STORE_ROOT_CERTIFICATE_PATH'
+  })
+  if (!group) return
+  // Apple's library checks no signature in its other environments.
+  if (!['Production', 'Sandbox'].includes(group.environment)) {
+    throw new Error(`environment variable APP_STORE_ENVIRONMENT must be Production or Sandbox, not "${group.environment}"`)
+  }
+  return { ...group, appId: readInteger(environment, 'APP_STORE_APP_ID') }
+}
+
+const readGooglePlayConfig = (environment) => readGroup(environment, {
+  packageName: 'GOOGLE_PLAY_PACKAGE_NAME',
+  keyPath: 'GOOGLE_PLAY_KEY_PATH',
+  pushAudience: 'GOOGLE_PLAY_PUSH_AUDIENCE',
+  pushEmail: 'GOOGLE_PLAY_PUSH_EMAIL'
+})
+
 /** Returns the settings listed in docs/deployment.md. Throws an error that names each missing variable. */
 export function loadConfig (environment) {
-  const missingNames = REQUIRED_VARIABLE_NAMES.filter((name) => !environment[name])
-  if (missingNames.length > 0) throw new Error(`missing environment variables: ${missingNames.join(', ')}`)
+  assertVariablesSet(environment, REQUIRED_VARIABLE_NAMES)
   if (environment.CODE_SECRET.length < MIN_SECRET_LENGTH) {
     throw new Error(`environment variable CODE_SECRET must have at least ${MIN_SECRET_LENGTH} characters`)
   }
@@ -28,6 +72,9 @@ export function loadConfig (environment) {
     databaseUrl: environment.DATABASE_URL,
     databasePoolSize: readInteger(environment, 'DATABASE_POOL_SIZE', 10),
     mediaDirectory: environment.MEDIA_DIRECTORY || 'data/media',
+    s3: readS3Config(environment),
+    appStore: readAppStoreConfig(environment),
+    googlePlay: readGooglePlayConfig(environment),
     smtpUrl: environment.SMTP_URL,
     mailFrom: environment.MAIL_FROM,
     codeSecret: environment.CODE_SECRET,

@@ -1,6 +1,7 @@
 import closeWithGrace from 'close-with-grace'
 import Fastify from 'fastify'
 import { app, backgroundServices, getFastifyOptions } from './app.js'
+import { createBillingStores } from './billing/stores.js'
 import { loadConfig } from './config.js'
 import { createSmtpMailer } from './mailer.js'
 
@@ -8,7 +9,7 @@ const SHUTDOWN_TIMEOUT_MS = 10_000
 
 const config = loadConfig(process.env)
 const fastify = Fastify(getFastifyOptions(config))
-fastify.register(app, { config, mailer: createSmtpMailer(config) })
+fastify.register(app, { config, mailer: createSmtpMailer(config), billingStores: createBillingStores(config) })
 fastify.register(backgroundServices)
 
 closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: fastify.log }, async ({ err, signal }) => {

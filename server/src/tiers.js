@@ -6,3 +6,6 @@ export const TIERS = {
   memories: { storageLimitBytes: 50 * GIGABYTE, maxMemberCount: 25 },
   archive: { storageLimitBytes: 500 * GIGABYTE, maxMemberCount: 100 }
 }
+
+/** The monthly subscriptions, with the same ids in both stores. */
+export const TIERS_BY_PRODUCT_ID = new Map([['app.kinleaf.memories.monthly', 'memories'], ['app.kinleaf.archive.monthly', 'archive']])

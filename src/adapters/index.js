@@ -3,6 +3,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createAppInfo } from './appInfo.js'
 import { audio } from './audio.js'
+import { createBilling } from './billing.js'
 import { crypto } from './crypto.js'
 import { database } from './database.js'
 import { fileExport } from './fileExport.js'
@@ -20,6 +21,7 @@ export function createDeviceAdapters () {
   return {
     app: createAppInfo(),
     audio,
+    billing: createBilling(),
     components: { SheetTextInput: BottomSheetTextInput, VideoPlayer },
     crypto,
     database,

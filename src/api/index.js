@@ -1,5 +1,6 @@
 import { io } from 'socket.io-client'
 import { createAccountApi } from './accountApi.js'
+import { createBillingApi } from './billingApi.js'
 import { createHttpClient } from './httpClient.js'
 import { createMediaApi } from './mediaApi.js'
 import { createSyncApi } from './syncApi.js'
@@ -20,6 +21,7 @@ export function createApi ({ network, getToken }) {
 
   return {
     account: createAccountApi(http),
+    billing: createBillingApi(http),
     sync: createSyncApi(http),
     media: createMediaApi({ apiUrl, fileTransfer, getToken }),
 

@@ -6,3 +6,8 @@ export const TIERS = {
   memories: { name: 'Memories', storageLimitBytes: 50 * GIGABYTE, imageQuality: 'high', maxImageSide: 3000, maxMemberCount: 25 },
   archive: { name: 'Archive', storageLimitBytes: 500 * GIGABYTE, imageQuality: 'original', maxImageSide: 3000, maxMemberCount: 100 }
 }
+
+/** The monthly subscription of each paid tier, with the same id in both stores. */
+export const PRODUCT_IDS = { memories: 'app.kinleaf.memories.monthly', archive: 'app.kinleaf.archive.monthly' }
+
+export const isLowerTier = (tier, otherTier) => TIERS[tier].storageLimitBytes < TIERS[otherTier].storageLimitBytes

@@ -1,5 +1,6 @@
 import { createAccountRoutes } from './account.js'
 import { createAuthRoutes } from './auth.js'
+import { createBillingRoutes } from './billing.js'
 import { createMediaRoutes } from './media.js'
 import { createSyncRoutes } from './sync.js'
 
@@ -7,6 +8,7 @@ import { createSyncRoutes } from './sync.js'
 export const ROUTE_GROUPS = [
   createAccountRoutes,
   createAuthRoutes,
+  createBillingRoutes,
   createMediaRoutes,
   createSyncRoutes
 ]

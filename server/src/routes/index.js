@@ -1,5 +1,6 @@
 import accountRoutes from './account.js'
 import authRoutes from './auth.js'
+import billingRoutes from './billing.js'
 import healthRoutes from './health.js'
 import mediaRoutes from './media.js'
 import syncRoutes from './sync.js'
@@ -7,6 +8,7 @@ import syncRoutes from './sync.js'
 export const ROUTE_GROUPS = [
   accountRoutes,
   authRoutes,
+  billingRoutes,
   healthRoutes,
   mediaRoutes,
   syncRoutes

@@ -1,4 +1,5 @@
 import { ACCOUNT_MESSAGES } from './account.js'
+import { BILLING_MESSAGES } from './billing.js'
 import { GENERAL_MESSAGES } from './general.js'
 import { MEDIA_MESSAGES } from './media.js'
 
@@ -8,6 +9,7 @@ const FALLBACK_MESSAGE = 'Something went wrong. Please try again.'
 const MESSAGES_BY_CODE = {
   ...GENERAL_MESSAGES,
   ...MEDIA_MESSAGES,
+  ...BILLING_MESSAGES,
   ...ACCOUNT_MESSAGES
 }
 

@@ -1,5 +1,6 @@
 import { Header, Screen } from '../../components/ui/index.js'
 import { AppearanceSection } from './sections/AppearanceSection.js'
+import { PlanSection } from './sections/PlanSection.js'
 import { ProfileSection } from './sections/ProfileSection.js'
 import { SignOutSection } from './sections/SignOutSection.js'
 import { SyncSection } from './sections/SyncSection.js'
@@ -8,6 +9,7 @@ export default function Settings () {
   return (
     <Screen isScrollable header={<Header leading='menu' title='Settings' />}>
       <ProfileSection />
+      <PlanSection />
       <AppearanceSection />
       <SyncSection />
       <SignOutSection />

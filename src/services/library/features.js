@@ -7,6 +7,7 @@ import { createUploadService } from '../media/uploadService.js'
 import { createMemoriesService } from '../memories/memoriesService.js'
 import { createOtherVersionsService } from '../otherVersions/otherVersionsService.js'
 import { createPeopleService } from '../people/peopleService.js'
+import { createPlansService } from '../plans/plansService.js'
 import { createSearchService } from '../search/searchService.js'
 import { createSettingsService } from '../settings/settingsService.js'
 
@@ -20,6 +21,7 @@ export const PROJECTIONS = [
 /** Each factory receives the library, with the services above it. A service with background work has `start()` and `stop()`. */
 export const SERVICE_FACTORIES = {
   settings: createSettingsService,
+  plans: createPlansService,
   fileStore: createFileStore,
   uploads: createUploadService,
   media: createMediaService,

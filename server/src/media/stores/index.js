@@ -1,4 +1,5 @@
 import { createDirectoryStore } from './directoryStore.js'
+import { createS3Store } from './s3Store.js'
 
 /**
  * @typedef {object} FileStore
@@ -9,4 +10,4 @@ import { createDirectoryStore } from './directoryStore.js'
  */
 
 /** @returns {FileStore} */
-export const createFileStore = ({ mediaDirectory }) => createDirectoryStore(mediaDirectory)
+export const createFileStore = ({ s3, mediaDirectory }) => s3 ? createS3Store(s3) : createDirectoryStore(mediaDirectory)

@@ -1,0 +1,3 @@
+import Plans from '../src/screens/Plans/index.js'
+
+export default Plans
