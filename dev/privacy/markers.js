@@ -21,5 +21,13 @@ export const MARKER_WRITERS = [
     })
     await memories.saveMemory({ type: 'meal', title: MARKER_TEXT, body: MARKER_TEXT, date: MARKER_DATES[0], personIds: [personId] })
     await settings.setSetting(MARKER_TEXT, MARKER_TEXT)
+  },
+
+  async function writeTree ({ trees, createId }) {
+    const [fromPersonId, toPersonId] = [createId(), createId()]
+    await trees.addToTree(await trees.createTree({ name: MARKER_TEXT }), {
+      newPeople: [fromPersonId, toPersonId].map((id) => ({ id, name: MARKER_TEXT })),
+      relations: [{ kind: 'spouse', fromPersonId, toPersonId, startDate: MARKER_DATES[0], endDate: MARKER_DATES[1] }]
+    })
   }
 ]

@@ -4,6 +4,7 @@ import { isAuthorized } from '../../../server/src/sync/authorization.js'
 import { resolveOps } from '../../../server/src/sync/resolveOps.js'
 import { getScopeId } from '../../../server/src/sync/scopes.js'
 import { createMediaFiles } from '../mediaFiles.js'
+import { loadRelationRule } from '../relations.js'
 
 /** The real server's pure functions decide each op, so only storage differs. An entity's rule reads PostgreSQL, so it needs a counterpart here. */
 export function createSyncRoutes ({ state, realtime }) {
@@ -29,7 +30,7 @@ export function createSyncRoutes ({ state, realtime }) {
       versions: state.versionsByScopeId,
       records: state.recordsByKey,
       appliedResults: appliedResultsByUserId.get(userId),
-      rules: new Map([['media', mediaFiles.loadRule(userId, ops)]])
+      rules: new Map([['media', mediaFiles.loadRule(userId, ops)], ['relation', loadRelationRule(state)]])
     }, ops)
     if (changedRecords.some((record) => record.entity === 'media')) mediaFiles.updateFileUsage()
     for (const collectionId of new Set(changedRecords.map((record) => record.collectionId))) {

@@ -2,12 +2,14 @@ import { ACCOUNT_MESSAGES } from './account.js'
 import { BILLING_MESSAGES } from './billing.js'
 import { GENERAL_MESSAGES } from './general.js'
 import { MEDIA_MESSAGES } from './media.js'
+import { TREE_MESSAGES } from './trees.js'
 
 const FALLBACK_MESSAGE = 'Something went wrong. Please try again.'
 
 /** One file per feature maps its error codes to a sentence, or to a function of the error that returns one. */
 const MESSAGES_BY_CODE = {
   ...GENERAL_MESSAGES,
+  ...TREE_MESSAGES,
   ...MEDIA_MESSAGES,
   ...BILLING_MESSAGES,
   ...ACCOUNT_MESSAGES

@@ -3,7 +3,10 @@ import { media } from './media.js'
 import { memory } from './memory.js'
 import { person } from './person.js'
 import { personNote } from './personNote.js'
+import { relation } from './relation.js'
 import { setting } from './setting.js'
+import { tree } from './tree.js'
+import { treeNode } from './treeNode.js'
 
 /**
  * @typedef {object} EntityDefinition
@@ -20,7 +23,10 @@ export const ENTITIES = {
   memory,
   person,
   personNote,
-  setting
+  relation,
+  setting,
+  tree,
+  treeNode
 }
 
 /** Returns `fields` with defaults applied. Throws `invalid_fields`, with a message per field in `fieldErrors`. */

@@ -54,6 +54,17 @@ const DESCRIPTIONS_BY_ENTITY = {
     })
   },
   media: { label: 'Photo or recording', icon: 'image-outline', getTitle: (media) => media.caption },
+  tree: { label: 'Family tree', icon: 'git-network-outline', getTitle: (tree) => tree.name, getValuesByLabel: (tree) => ({ Name: tree.name }) },
+  treeNode: { label: 'Place in a tree', icon: 'git-network-outline', getTitle: (node, personNamesById) => personNamesById.get(node.personId) },
+  relation: {
+    label: 'Family link',
+    icon: 'link-outline',
+    getTitle: (relation, personNamesById) => [relation.fromPersonId, relation.toPersonId].flatMap((id) => personNamesById.get(id) ?? []).join(' and '),
+    getValuesByLabel: (relation, personNamesById) => ({
+      [relation.kind === 'parent' ? 'Parent' : 'Person']: personNamesById.get(relation.fromPersonId),
+      [{ parent: 'Child', spouse: 'Partner', sibling: 'Sibling' }[relation.kind]]: personNamesById.get(relation.toPersonId)
+    })
+  },
   setting: { label: 'Setting', icon: 'settings-outline' }
 }
 

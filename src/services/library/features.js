@@ -10,6 +10,7 @@ import { createPeopleService } from '../people/peopleService.js'
 import { createPlansService } from '../plans/plansService.js'
 import { createSearchService } from '../search/searchService.js'
 import { createSettingsService } from '../settings/settingsService.js'
+import { createTreesService } from '../trees/treesService.js'
 
 /** Run in order, in the transaction of each record change. */
 export const PROJECTIONS = [
@@ -27,6 +28,7 @@ export const SERVICE_FACTORIES = {
   media: createMediaService,
   people: createPeopleService,
   memories: createMemoriesService,
+  trees: createTreesService,
   search: createSearchService,
   otherVersions: createOtherVersionsService
 }

@@ -2,7 +2,10 @@ import { media } from './media.js'
 import { memory } from './memory.js'
 import { person } from './person.js'
 import { personNote } from './personNote.js'
+import { relation } from './relation.js'
 import { setting } from './setting.js'
+import { tree } from './tree.js'
+import { treeNode } from './treeNode.js'
 
 /**
  * @typedef {object} EntityDefinition
@@ -34,5 +37,8 @@ export const ENTITIES = {
   memory,
   person,
   personNote,
-  setting
+  relation,
+  setting,
+  tree,
+  treeNode
 }

@@ -1,0 +1,86 @@
+import { groupBy } from '../multimap.js'
+import { CARD_HEIGHT, CARD_WIDTH, PARTNER_GAP, PARTNER_LINE_OFFSET } from './dimensions.js'
+
+/**
+ * A polyline of horizontal and vertical segments. Cards are drawn over its ends.
+ * @typedef {{ kind: 'parent' | 'spouse' | 'sibling', isDashed: boolean, points: { x: number, y: number }[] }} Connector
+ */
+
+/** Distances below a card's bottom edge, for the horizontal lines of families that would otherwise merge. */
+const LANE_OFFSETS = [34, 44, 24, 52, 29, 39, 48, 19]
+const LANE_MARGIN = 12
+const BRACKET_OFFSET = 10
+const BRACKET_INSET = 24
+/** A child this close to the parents' line gets a straight one. */
+const SNAP_DISTANCE = 20
+
+const getBottom = (vertices) => Math.max(...vertices.map((vertex) => vertex.y)) + CARD_HEIGHT / 2
+
+export const areAdjacent = (position, otherPosition) =>
+  position.y === otherPosition.y && Math.abs(position.x - otherPosition.x) <= CARD_WIDTH + PARTNER_GAP + 1
+
+/** Joins two cards by a line at `y`, off their centres, where the lines to parents and children attach. */
+function createBracketPoints (vertex, otherVertex, y) {
+  const inset = vertex.x < otherVertex.x ? BRACKET_INSET : -BRACKET_INSET
+  const [x, otherX] = [vertex.x + inset, otherVertex.x - inset]
+  return [{ x, y: vertex.y }, { x, y }, { x: otherX, y }, { x: otherX, y: otherVertex.y }]
+}
+
+function getCouplePoints (couple) {
+  if (areAdjacent(...couple)) return couple.map(({ x, y }) => ({ x, y: y - PARTNER_LINE_OFFSET }))
+  return createBracketPoints(...couple, getBottom(couple) + BRACKET_OFFSET)
+}
+
+/** Returns the point on the parents' card or line from which their children descend. */
+function getOrigin ({ parents }) {
+  if (parents.length === 1) return { x: parents[0].x, y: parents[0].y }
+  const points = getCouplePoints(parents)
+  if (points.length === 2) return { x: (points[0].x + points[1].x) / 2, y: points[0].y }
+  return parents[0].partners.length < parents[1].partners.length ? points[1] : points[2]
+}
+
+function createBus (family) {
+  const origin = getOrigin(family)
+  const children = family.children.filter((child) => !family.hiddenChildren.has(child))
+  const xs = [origin.x, ...children.map((child) => child.x)]
+  return { family, origin, children, top: getBottom(family.parents), left: Math.min(...xs), right: Math.max(...xs), y: 0 }
+}
+
+/** Interval colouring: each bus takes the first lane of its row gap that is free at its left end. */
+function assignLanes (buses) {
+  for (const rowBuses of groupBy(buses, (bus) => bus.top).values()) {
+    const laneEnds = []
+    for (const bus of rowBuses.sort((first, second) => first.left - second.left)) {
+      const freeIndex = laneEnds.findIndex((laneEnd) => laneEnd + LANE_MARGIN < bus.left)
+      const laneIndex = freeIndex === -1 ? laneEnds.length : freeIndex
+      laneEnds[laneIndex] = bus.right
+      bus.y = bus.top + LANE_OFFSETS[laneIndex % LANE_OFFSETS.length]
+    }
+  }
+}
+
+function createChildConnectors ({ family, origin, children, y }) {
+  return children.map((child) => {
+    const isStraight = child.personId !== null && Math.abs(child.x - origin.x) <= SNAP_DISTANCE
+    const points = isStraight ? [origin, { x: origin.x, y: child.y }] : [origin, { x: origin.x, y }, { x: child.x, y }, { x: child.x, y: child.y }]
+    return { kind: 'parent', isDashed: family.isDashed, points }
+  })
+}
+
+const haveLineToSameParents = (siblings) => siblings[0].parentFamilies.some((family) =>
+  siblings.every((sibling) => sibling.parentFamilies.includes(family) && !family.hiddenChildren.has(sibling)))
+
+/** @returns {Connector[]} */
+export function createConnectors ({ families, couples, siblingPairs }) {
+  const buses = families.map(createBus)
+  assignLanes(buses)
+  return [
+    ...couples.map((couple) => ({ kind: 'spouse', isDashed: false, points: getCouplePoints(couple) })),
+    ...buses.flatMap(createChildConnectors),
+    ...siblingPairs.filter((siblings) => !haveLineToSameParents(siblings)).map(([vertex, sibling]) => ({
+      kind: 'sibling',
+      isDashed: false,
+      points: createBracketPoints(vertex, sibling, Math.min(vertex.y, sibling.y) - CARD_HEIGHT / 2 - BRACKET_OFFSET)
+    }))
+  ]
+}
