@@ -49,7 +49,7 @@ test('an eleventh item is refused with the limit message', { tag: '@acceptance-1
   await expect(page.getByText('10 of 10')).toBeVisible()
 
   await page.getByRole('button', { name: 'Photo or video' }).click()
-  await page.getByRole('button', { name: 'Choose photos or videos' }).click()
+  await page.getByRole('menuitem', { name: 'Choose photos or videos' }).click()
 
   await expect(page.getByText('A memory holds up to 10 photos, videos and recordings.')).toBeVisible()
   await expect(page.getByText('10 of 10')).toBeVisible()

@@ -14,5 +14,5 @@ export async function pickFiles (page, button, files) {
 /** Adds `files` in the memory editor. */
 export async function addMedia (page, files) {
   await page.getByRole('button', { name: 'Photo or video' }).click()
-  await pickFiles(page, page.getByRole('button', { name: 'Choose photos or videos' }), files)
+  await pickFiles(page, page.getByRole('menuitem', { name: 'Choose photos or videos' }), files)
 }

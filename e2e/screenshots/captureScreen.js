@@ -20,6 +20,8 @@ export async function captureScreen (page, name) {
     const [width, height] = viewportName.split('x').map(Number)
     await page.setViewportSize({ width, height })
   }
+  // A picture that is being downloaded or decrypted is both hidden from screen readers and busy.
+  await page.waitForFunction(() => !document.querySelector('[aria-hidden=true][aria-busy=true]'))
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme })
     await captureStableImage(page, `${outputDirectory}/${name}-${colorScheme}.png`)

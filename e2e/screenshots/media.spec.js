@@ -18,7 +18,7 @@ test('photos and the viewer', async ({ openDemoDevice }) => {
   await captureScreen(page, 'viewer-zoomed')
 
   await page.getByRole('button', { name: 'More' }).click()
-  await page.getByRole('button', { name: 'Open its memory' }).click()
+  await page.getByRole('menuitem', { name: 'Open its memory' }).click()
   await expect(page.getByText('The ice was still on the lake')).toBeVisible()
   await captureScreen(page, 'memory-photos')
 

@@ -1,5 +1,5 @@
 import { KinleafError } from '../domain/errors.js'
-import { encodeUtf8 } from './encoding.js'
+import { concatBytes, encodeUtf8 } from './encoding.js'
 
 /**
  * @typedef {object} CryptoAdapter
@@ -33,16 +33,17 @@ function getAlgorithm (nonce, context) {
  * @param {CryptoKey} key
  * @param {Uint8Array} plaintext
  * @param {unknown[]} context The associated data: a purpose, then the values that the ciphertext is bound to.
- * @returns {Promise<Uint8Array>} Format version (1 byte), nonce (12), ciphertext, tag (16).
+ * @returns {Promise<[Uint8Array, Uint8Array]>} Format version (1 byte) with nonce (12), and ciphertext with tag (16).
  */
-export async function encryptBytes (crypto, key, plaintext, context) {
+export async function encryptToParts (crypto, key, plaintext, context) {
   const nonce = createRandomBytes(crypto, NONCE_BYTE_COUNT)
   const ciphertext = new Uint8Array(await crypto.subtle.encrypt(getAlgorithm(nonce, context), key, plaintext))
-  const envelope = new Uint8Array(HEADER_BYTE_COUNT + ciphertext.length)
-  envelope[0] = FORMAT_VERSION
-  envelope.set(nonce, 1)
-  envelope.set(ciphertext, HEADER_BYTE_COUNT)
-  return envelope
+  return [concatBytes(Uint8Array.of(FORMAT_VERSION), nonce), ciphertext]
+}
+
+/** Returns the parts of `encryptToParts` as one envelope. */
+export async function encryptBytes (crypto, key, plaintext, context) {
+  return concatBytes(...await encryptToParts(crypto, key, plaintext, context))
 }
 
 /** Reverses `encryptBytes`. Throws `decryption_failed` if the key, the context or any byte differs. */

@@ -1,4 +1,4 @@
-import { ENVELOPE_OVERHEAD_BYTE_COUNT, decryptBytes, encryptBytes, importAesKey } from './aead.js'
+import { ENVELOPE_OVERHEAD_BYTE_COUNT, decryptBytes, encryptToParts, importAesKey } from './aead.js'
 
 export const CHUNK_BYTE_COUNT = 2 ** 20
 /** Chunks that are being transformed while others are read and written. It bounds the memory that a file needs. */
@@ -31,14 +31,14 @@ async function transformChunks (crypto, { fileId, keyBytes, reader, writer }, ch
     while (pendingChunks.length > (isFinal ? 0 : MAX_PENDING_CHUNK_COUNT - 1)) {
       const [outcome] = await pendingChunks.shift()
       if (outcome.status === 'rejected') throw outcome.reason
-      await writer.write(outcome.value)
+      for (const part of [outcome.value].flat()) await writer.write(part)
     }
   }
 }
 
-/** Writes one envelope per 1 MiB of the reader's bytes. @param {FileTransform} transform */
+/** Writes one envelope per 1 MiB of the reader's bytes, in parts, which saves copying each chunk. @param {FileTransform} transform */
 export function encryptFile (crypto, transform) {
-  return transformChunks(crypto, transform, CHUNK_BYTE_COUNT, encryptBytes)
+  return transformChunks(crypto, transform, CHUNK_BYTE_COUNT, encryptToParts)
 }
 
 /** Reverses `encryptFile`. Throws `decryption_failed`; the caller then discards what was written. @param {FileTransform} transform */

@@ -41,6 +41,8 @@ export function drawPortrait (personKey, { size, hasBackground = true }) {
     seed: personKey,
     size,
     head: [head],
+    headContrastColor: [/^(gray|bun2)/.test(head) ? 'e8e1e1' : '724133'],
+    clothingColor: ['8fa7df'],
     face: [face],
     skinColor: [SKIN_COLORS[skin]],
     facialHair: [facialHair ?? 'chin'],

@@ -8,13 +8,18 @@ import { getAspectRatio, getCoverMedia } from '../../domain/mediaRules.js'
 import { getExcerpt, getMemoryTitle } from '../../domain/memoryText.js'
 import { useStyles } from '../../theme/index.js'
 
-const COLUMN_WIDTH = 200
+const WIDE_TILE_HEIGHT = 200
+const PHOTO_TILE_WIDTH = 160
+const LINE_HEIGHT = 20
+const CHARACTERS_PER_LINE = 19
+const MAX_EXCERPT_LINE_COUNT = 4
 
-/** Returns the tile's height before it stretches to end level with the other column. */
+/** Estimates the tile's height before it stretches to end level with the other column. */
 export function getTileHeight (memory) {
   const cover = getCoverMedia(memory.media)
-  if (cover) return COLUMN_WIDTH / getAspectRatio(cover)
-  return memory.body ? 150 : 104
+  if (cover) return PHOTO_TILE_WIDTH / getAspectRatio(cover)
+  const countLines = (text) => Math.ceil(text.length / CHARACTERS_PER_LINE)
+  return LINE_HEIGHT * (2.5 + countLines(getMemoryTitle(memory)) + Math.min(countLines(memory.body), MAX_EXCERPT_LINE_COUNT))
 }
 
 export function MemoryTile ({ memory, isWide, onPress }) {
@@ -27,7 +32,7 @@ export function MemoryTile ({ memory, isWide, onPress }) {
     // An album scan has nothing to say but "Photo".
     const hasCaption = memory.type !== 'photo' || memory.title !== ''
     return (
-      <Card tone='muted' aria-label={`${title}, ${formatDate(memory.date) || 'undated'}`} onPress={onPress} style={[styles.tile, styles.photoTile, { minHeight: isWide ? COLUMN_WIDTH : getTileHeight(memory) }]}>
+      <Card tone='muted' aria-label={`${title}, ${formatDate(memory.date) || 'undated'}`} onPress={onPress} style={[styles.tile, styles.photoTile, { minHeight: isWide ? WIDE_TILE_HEIGHT : getTileHeight(memory) }]}>
         <MediaImage media={cover} />
         {hasCaption && <PhotoScrim />}
         {hasCaption && <Text variant='nameSmall' color='onPhoto' numberOfLines={2}>{title}</Text>}
@@ -41,14 +46,14 @@ export function MemoryTile ({ memory, isWide, onPress }) {
         <Text variant='caption' style={styles.date}>{dateText}</Text>
       </View>
       <Text variant='nameSmall' numberOfLines={3}>{title}</Text>
-      {memory.body !== '' && <Text variant='secondary' numberOfLines={4}>{getExcerpt(memory.body)}</Text>}
+      {memory.body !== '' && <Text variant='secondary' numberOfLines={MAX_EXCERPT_LINE_COUNT}>{getExcerpt(memory.body)}</Text>}
     </Card>
   )
 }
 
 const createStyles = ({ spacing }) => ({
-  tile: { flexGrow: 1, gap: spacing.xs, padding: spacing.md },
-  photoTile: { flexGrow: 100, justifyContent: 'flex-end' },
+  tile: { gap: spacing.xs, padding: spacing.md },
+  photoTile: { flexGrow: 1, justifyContent: 'flex-end' },
   dateRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   date: { flexShrink: 1 }
 })
