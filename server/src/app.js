@@ -4,6 +4,7 @@ import authentication from './plugins/authentication.js'
 import database from './plugins/database.js'
 import errorHandler from './plugins/errorHandler.js'
 import fileStore from './plugins/fileStore.js'
+import imageWorkers from './plugins/imageWorkers.js'
 import openApi from './plugins/openApi.js'
 import realtime from './plugins/realtime.js'
 import socketAdapter from './plugins/socketAdapter.js'
@@ -34,7 +35,7 @@ export const app = fastifyPlugin(async (fastify, { config, mailer, billingStores
   fastify.decorate('config', config)
   fastify.decorate('mailer', mailer)
   fastify.decorate('billingStores', billingStores)
-  for (const plugin of [helmet, errorHandler, validation, openApi, database, fileStore, authentication, realtime]) {
+  for (const plugin of [helmet, errorHandler, validation, openApi, database, fileStore, imageWorkers, authentication, realtime]) {
     await fastify.register(plugin)
   }
   for (const routeGroup of ROUTE_GROUPS) await fastify.register(routeGroup)

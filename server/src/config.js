@@ -5,6 +5,7 @@ const HOUR_SECONDS = 3600
 const RATE_LIMITS = {
   codeRequestsPerEmail: { maxCount: 6, windowSeconds: HOUR_SECONDS },
   codeRequestsPerIp: { maxCount: 30, windowSeconds: HOUR_SECONDS },
+  imagesPerUser: { maxCount: 2000, windowSeconds: HOUR_SECONDS },
   codeChecksPerIp: { maxCount: 100, windowSeconds: HOUR_SECONDS }
 }
 
@@ -72,6 +73,8 @@ export function loadConfig (environment) {
     databaseUrl: environment.DATABASE_URL,
     databasePoolSize: readInteger(environment, 'DATABASE_POOL_SIZE', 10),
     mediaDirectory: environment.MEDIA_DIRECTORY || 'data/media',
+    imageWorkerCount: readInteger(environment, 'IMAGE_WORKER_COUNT', 1),
+    imageQueueSize: readInteger(environment, 'IMAGE_QUEUE_SIZE', 8),
     s3: readS3Config(environment),
     appStore: readAppStoreConfig(environment),
     googlePlay: readGooglePlayConfig(environment),

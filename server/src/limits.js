@@ -6,3 +6,5 @@ export const MAX_PAGE_RECORD_COUNT = 1000
 export const MAX_PAGE_BYTE_COUNT = 4 * 1024 * 1024
 export const MAX_FILE_BYTE_COUNT = 4 * 1024 ** 3
 export const MAX_FILES_PER_MEDIA = 8
+export const MAX_IMAGE_BYTE_COUNT = 10 * 1024 * 1024
+export const MAX_IMAGE_PIXEL_COUNT = 50e6

@@ -1,6 +1,7 @@
 import { io } from 'socket.io-client'
 import { createAccountApi } from './accountApi.js'
 import { createBillingApi } from './billingApi.js'
+import { createFacesApi } from './facesApi.js'
 import { createHttpClient } from './httpClient.js'
 import { createMediaApi } from './mediaApi.js'
 import { createSyncApi } from './syncApi.js'
@@ -22,6 +23,7 @@ export function createApi ({ network, getToken }) {
   return {
     account: createAccountApi(http),
     billing: createBillingApi(http),
+    faces: createFacesApi(http),
     sync: createSyncApi(http),
     media: createMediaApi({ apiUrl, fileTransfer, getToken }),
 

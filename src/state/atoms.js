@@ -11,3 +11,6 @@ export const confirmationAtom = atom(null)
 
 /** The last menu of `useActionMenu`. It keeps its content while the sheet slides out. */
 export const actionMenuAtom = atomWithReset({ isOpen: false, actions: [] })
+
+/** The open request of `useImageConsent`, as `{ resolve }`, or null. */
+export const imageConsentRequestAtom = atom(null)

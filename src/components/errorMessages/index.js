@@ -1,6 +1,7 @@
 import { ACCOUNT_MESSAGES } from './account.js'
 import { BILLING_MESSAGES } from './billing.js'
 import { GENERAL_MESSAGES } from './general.js'
+import { IMAGE_MESSAGES } from './images.js'
 import { MEDIA_MESSAGES } from './media.js'
 import { TREE_MESSAGES } from './trees.js'
 
@@ -10,6 +11,7 @@ const FALLBACK_MESSAGE = 'Something went wrong. Please try again.'
 const MESSAGES_BY_CODE = {
   ...GENERAL_MESSAGES,
   ...TREE_MESSAGES,
+  ...IMAGE_MESSAGES,
   ...MEDIA_MESSAGES,
   ...BILLING_MESSAGES,
   ...ACCOUNT_MESSAGES

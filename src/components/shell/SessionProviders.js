@@ -8,6 +8,7 @@ import { useAccountState } from '../../hooks/index.js'
 import { actionMenuAtom } from '../../state/atoms.js'
 import { LibraryContext } from '../../state/contexts.js'
 import { createLibraryQueryClient, subscribeToInvalidation } from '../../state/libraryQueryClient.js'
+import { ImageConsentSheet } from '../imageConsent/ImageConsentSheet.js'
 import { ActionMenu } from '../ui/ActionMenu.js'
 
 /** What lives as long as a session does. Sign-out unmounts it, which drops every decrypted query result. */
@@ -41,6 +42,7 @@ export function SessionProviders ({ children }) {
         <BottomSheetModalProvider>
           {children}
           <ActionMenu />
+          <ImageConsentSheet />
         </BottomSheetModalProvider>
       </QueryClientProvider>
     </LibraryContext>

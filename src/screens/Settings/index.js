@@ -1,5 +1,6 @@
 import { Header, Screen } from '../../components/ui/index.js'
 import { AppearanceSection } from './sections/AppearanceSection.js'
+import { PicturesSection } from './sections/PicturesSection.js'
 import { PlanSection } from './sections/PlanSection.js'
 import { ProfileSection } from './sections/ProfileSection.js'
 import { SignOutSection } from './sections/SignOutSection.js'
@@ -11,6 +12,7 @@ export default function Settings () {
       <ProfileSection />
       <PlanSection />
       <AppearanceSection />
+      <PicturesSection />
       <SyncSection />
       <SignOutSection />
     </Screen>

@@ -1,6 +1,7 @@
 import { searchProjection } from '../../search/indexing/searchProjection.js'
 import { localFilesProjection } from '../../storage/localFiles.js'
 import { memoryPeopleProjection } from '../../storage/memoryPeople.js'
+import { createImageConsentService } from '../imageConsent/imageConsentService.js'
 import { createFileStore } from '../media/fileStore.js'
 import { createMediaService } from '../media/mediaService.js'
 import { createUploadService } from '../media/uploadService.js'
@@ -23,6 +24,7 @@ export const PROJECTIONS = [
 export const SERVICE_FACTORIES = {
   settings: createSettingsService,
   plans: createPlansService,
+  imageConsent: createImageConsentService,
   fileStore: createFileStore,
   uploads: createUploadService,
   media: createMediaService,
