@@ -15,6 +15,8 @@ export function createFakeServer () {
     versionsByScopeId: new Map(),
     /** Each value is `{ id, uploaderId, storageKey, bytes, isCounted }`; `bytes` is null until the upload. */
     filesById: new Map(),
+    /** The next responses of `POST /faces/detect`. */
+    detectionResults: [],
     /** Each entry is `{ collectionId, userId, role, state }`. */
     memberships: []
   }

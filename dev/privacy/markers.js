@@ -1,4 +1,5 @@
 import { createAsset, savePhotoMemory } from '../testing/createAssets.js'
+import { createEmbedding, savePhotoWithFaces } from '../testing/createFaces.js'
 
 export const MARKER_TEXT = 'Zqxmarker'
 export const MARKER_DATES = ['1873-04-19', '1941-11-27']
@@ -9,6 +10,10 @@ export const MARKER_WRITERS = [
     const memory = await savePhotoMemory(library, { caption: MARKER_TEXT })
     const recording = await library.media.createDraft(await createAsset(library, MARKER_TEXT, { kind: 'audio', mimeType: 'audio/mp4' }))
     await library.memories.saveMemory({ media: [{ ...recording, date: MARKER_DATES[0] }] }, memory)
+  },
+  async function writeFaces (library) {
+    const { faceIds } = await savePhotoWithFaces(library, [createEmbedding(1)], { modelVersion: MARKER_TEXT })
+    await library.faces.confirmFaces(faceIds, MARKER_TEXT)
   },
   async function writePeopleAndMemories ({ people, memories, settings }) {
     const textFieldNames = ['name', 'birthName', 'nickname', 'birthPlace', 'relationLabel', 'notes', 'phone', 'email', 'address']

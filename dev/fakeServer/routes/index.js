@@ -1,6 +1,7 @@
 import { createAccountRoutes } from './account.js'
 import { createAuthRoutes } from './auth.js'
 import { createBillingRoutes } from './billing.js'
+import { createFaceRoutes } from './faces.js'
 import { createMediaRoutes } from './media.js'
 import { createSyncRoutes } from './sync.js'
 
@@ -9,6 +10,7 @@ export const ROUTE_GROUPS = [
   createAccountRoutes,
   createAuthRoutes,
   createBillingRoutes,
+  createFaceRoutes,
   createMediaRoutes,
   createSyncRoutes
 ]

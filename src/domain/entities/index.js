@@ -1,4 +1,5 @@
 import { KinleafError } from '../errors.js'
+import { face } from './face.js'
 import { media } from './media.js'
 import { memory } from './memory.js'
 import { person } from './person.js'
@@ -19,6 +20,7 @@ import { treeNode } from './treeNode.js'
 
 /** @type {Record<string, EntityDefinition>} */
 export const ENTITIES = {
+  face,
   media,
   memory,
   person,

@@ -1,6 +1,9 @@
 import { searchProjection } from '../../search/indexing/searchProjection.js'
+import { faceQueueProjection } from '../../storage/faceQueue.js'
 import { localFilesProjection } from '../../storage/localFiles.js'
 import { memoryPeopleProjection } from '../../storage/memoryPeople.js'
+import { createFaceQueueService } from '../faces/faceQueueService.js'
+import { createFacesService } from '../faces/facesService.js'
 import { createImageConsentService } from '../imageConsent/imageConsentService.js'
 import { createFileStore } from '../media/fileStore.js'
 import { createMediaService } from '../media/mediaService.js'
@@ -8,6 +11,7 @@ import { createUploadService } from '../media/uploadService.js'
 import { createMemoriesService } from '../memories/memoriesService.js'
 import { createOtherVersionsService } from '../otherVersions/otherVersionsService.js'
 import { createPeopleService } from '../people/peopleService.js'
+import { createPhotoImportService } from '../photoImport/photoImportService.js'
 import { createPlansService } from '../plans/plansService.js'
 import { createSearchService } from '../search/searchService.js'
 import { createSettingsService } from '../settings/settingsService.js'
@@ -17,6 +21,7 @@ import { createTreesService } from '../trees/treesService.js'
 export const PROJECTIONS = [
   memoryPeopleProjection,
   localFilesProjection,
+  faceQueueProjection,
   searchProjection
 ]
 
@@ -30,6 +35,9 @@ export const SERVICE_FACTORIES = {
   media: createMediaService,
   people: createPeopleService,
   memories: createMemoriesService,
+  faces: createFacesService,
+  faceQueue: createFaceQueueService,
+  photoImport: createPhotoImportService,
   trees: createTreesService,
   search: createSearchService,
   otherVersions: createOtherVersionsService

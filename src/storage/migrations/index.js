@@ -1,3 +1,4 @@
+import { faceQueue } from './faceQueue.js'
 import { localFiles } from './localFiles.js'
 import { records } from './records.js'
 import { search } from './search.js'
@@ -6,5 +7,6 @@ import { search } from './search.js'
 export const MIGRATIONS = [
   records,
   search,
-  localFiles
+  localFiles,
+  faceQueue
 ]

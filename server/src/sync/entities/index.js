@@ -1,3 +1,4 @@
+import { face } from './face.js'
 import { media } from './media.js'
 import { memory } from './memory.js'
 import { person } from './person.js'
@@ -33,6 +34,7 @@ import { treeNode } from './treeNode.js'
  * @type {Record<string, EntityDefinition>}
  */
 export const ENTITIES = {
+  face,
   media,
   memory,
   person,
