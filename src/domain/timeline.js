@@ -8,6 +8,7 @@ import { formatYear } from './dates/formatDate.js'
  * @property {object} [memory] Set for a memory.
  * @property {string} [title] Set for a life event.
  * @property {string} [place]
+ * @property {string} [detail]
  * @property {string} [yearLabel] Set on the first entry of each year.
  */
 

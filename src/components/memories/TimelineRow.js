@@ -25,7 +25,7 @@ export function TimelineRow ({ entry }) {
           : (
             <>
               <Text variant='bodyStrong'>{entry.title}</Text>
-              <Text variant='secondary'>{joinDetails([formatDate(entry.date, { includeYear: false }), entry.place])}</Text>
+              <Text variant='secondary'>{joinDetails([formatDate(entry.date, { includeYear: false }), entry.place, entry.detail])}</Text>
             </>
             )}
       </View>

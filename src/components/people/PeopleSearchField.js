@@ -2,12 +2,12 @@ import { MAX_QUERY_LENGTH } from '../../domain/limits.js'
 import { useTheme } from '../../theme/index.js'
 import { IconButton, TextField } from '../ui/index.js'
 
-export function PeopleSearchField ({ value, onChange }) {
+export function PeopleSearchField ({ value, onChange, placeholder = 'Name, nickname, tag or note' }) {
   const { spacing } = useTheme()
   return (
     <TextField
       label='Find a person'
-      placeholder='Name, nickname, tag or note'
+      placeholder={placeholder}
       isLabelHidden
       variant='pill'
       icon='search'

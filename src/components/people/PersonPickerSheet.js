@@ -21,6 +21,7 @@ export const toggleId = (ids, id) => ids.includes(id) ? ids.filter((otherId) => 
  * @param {string[]} [props.selectedIds] Makes it a multiple choice, with check marks and a Done button.
  * @param {string[]} [props.excludedIds]
  * @param {boolean} [props.canAddPerson]
+ * @param {(name: string) => void} [props.onAddName] Replaces saving a new person and selecting them.
  */
 export function PersonPickerSheet ({ isOpen, title, ...props }) {
   return (
@@ -30,7 +31,7 @@ export function PersonPickerSheet ({ isOpen, title, ...props }) {
   )
 }
 
-function PersonPicker ({ onClose, onSelect, selectedIds, excludedIds = [], canAddPerson = true }) {
+function PersonPicker ({ onClose, onSelect, onAddName, selectedIds, excludedIds = [], canAddPerson = true }) {
   const { people } = useLibrary()
   const { spacing } = useTheme()
   const insets = useSafeAreaInsets()
@@ -39,7 +40,8 @@ function PersonPicker ({ onClose, onSelect, selectedIds, excludedIds = [], canAd
   const name = queryText.trim()
 
   const addPerson = useAction(async () => {
-    onSelect(await people.getPerson(await people.savePerson({ name })))
+    if (onAddName) onAddName(name)
+    else onSelect(await people.getPerson(await people.savePerson({ name })))
     setQueryText('')
   })
 

@@ -19,5 +19,6 @@ export const relation = {
     hasEnded: z.boolean().default(false)
   }),
   referenceFields: ['treeId', 'kind', 'fromPersonId', 'toPersonId'],
+  keepsOtherVersions: true,
   getParentId: (fields) => fields.treeId
 }

@@ -63,7 +63,10 @@ const DESCRIPTIONS_BY_ENTITY = {
     getTitle: (relation, personNamesById) => [relation.fromPersonId, relation.toPersonId].flatMap((id) => personNamesById.get(id) ?? []).join(' and '),
     getValuesByLabel: (relation, personNamesById) => ({
       [relation.kind === 'parent' ? 'Parent' : 'Person']: personNamesById.get(relation.fromPersonId),
-      [{ parent: 'Child', spouse: 'Partner', sibling: 'Sibling' }[relation.kind]]: personNamesById.get(relation.toPersonId)
+      [{ parent: 'Child', spouse: 'Partner', sibling: 'Sibling' }[relation.kind]]: personNamesById.get(relation.toPersonId),
+      'Kind of parent': relation.kind === 'parent' ? relation.parentType : '',
+      Married: formatOptionalDate(relation.startDate),
+      Until: formatOptionalDate(relation.endDate)
     })
   },
   setting: { label: 'Setting', icon: 'settings-outline' }

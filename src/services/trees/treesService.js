@@ -1,4 +1,5 @@
 import { KinleafError } from '../../domain/errors.js'
+import { findNearestPersonIds } from '../../domain/trees/findNearestPeople.js'
 import { createTreeBuilder } from './treeBuilder.js'
 import { addTreeDeletionRules } from './treeDeletionRules.js'
 import { createTreeEditing } from './treeEditing.js'
@@ -11,6 +12,8 @@ import { listMemberIds, selectTreeContent } from './treeQueries.js'
  * @property {{ id: string, personId: string, position: { x: number, y: number } | null }[]} nodes
  * @property {(import('../../domain/trees/relationRules.js').Relation & { id: string })[]} relations Only those between `people`.
  */
+
+const PREVIEW_PERSON_COUNT = 14
 
 export function createTreesService (library) {
   const { database, records, people, createId } = library
@@ -46,6 +49,20 @@ export function createTreesService (library) {
 
     /** Returns the trees from A to Z. */
     listTrees: () => records.list('tree'),
+
+    /** Returns the tree's `personCount`, and the `people` nearest to its root with their `relations`; null if it is missing. */
+    async getTreePreview (treeId) {
+      const content = await selectTreeContent(database, treeId)
+      if (!content) return null
+      const memberIds = listMemberIds(content)
+      const rootId = memberIds.includes(content.tree.rootPersonId) ? content.tree.rootPersonId : memberIds[0]
+      const ids = memberIds.length > PREVIEW_PERSON_COUNT ? findNearestPersonIds(content.relations, rootId, PREVIEW_PERSON_COUNT) : memberIds
+      return {
+        personCount: memberIds.length,
+        people: await people.getPeople(ids),
+        relations: content.relations.filter((relation) => ids.includes(relation.fromPersonId) && ids.includes(relation.toPersonId))
+      }
+    },
 
     /** @returns {Promise<import('./treeBuilder.js').TreeBuilder>} */
     async createBuilderForTree (treeId) {

@@ -1,6 +1,6 @@
 import { groupBy } from '../multimap.js'
 import { createDisjointSets } from './disjointSets.js'
-import { addChild, createBlock, createFamily, createVertex } from './familyGraph.js'
+import { addChild, createBlock, createFamily, createVertex, listPersonIds } from './familyGraph.js'
 
 function createBlocks ({ vertices, couples }) {
   const partnerSets = createDisjointSets()
@@ -112,6 +112,7 @@ function addWaypoints ({ families }, blocks) {
     const distantChildren = family.children.filter(isDistant)
     if (distantChildren.length === 0) continue
     const waypoint = createVertex(null, distantChildren[0].birthIndex)
+    waypoint.routedPersonIds = [...new Set(listPersonIds([...family.parents, ...distantChildren]))]
     waypoint.block = createBlock([waypoint], nextRow)
     blocks.push(waypoint.block)
     family.children = family.children.filter((child) => !isDistant(child))

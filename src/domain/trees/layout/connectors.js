@@ -1,9 +1,10 @@
 import { groupBy } from '../multimap.js'
 import { CARD_HEIGHT, CARD_WIDTH, PARTNER_GAP, PARTNER_LINE_OFFSET } from './dimensions.js'
+import { listPersonIds } from './familyGraph.js'
 
 /**
  * A polyline of horizontal and vertical segments. Cards are drawn over its ends.
- * @typedef {{ kind: 'parent' | 'spouse' | 'sibling', isDashed: boolean, points: { x: number, y: number }[] }} Connector
+ * @typedef {{ kind: 'parent' | 'spouse' | 'sibling', personIds: (string | null)[], isDashed: boolean, points: { x: number, y: number }[] }} Connector
  */
 
 /** Distances below a card's bottom edge, for the horizontal lines of families that would otherwise merge. */
@@ -63,7 +64,7 @@ function createChildConnectors ({ family, origin, children, y }) {
   return children.map((child) => {
     const isStraight = child.personId !== null && Math.abs(child.x - origin.x) <= SNAP_DISTANCE
     const points = isStraight ? [origin, { x: origin.x, y: child.y }] : [origin, { x: origin.x, y }, { x: child.x, y }, { x: child.x, y: child.y }]
-    return { kind: 'parent', isDashed: family.isDashed, points }
+    return { kind: 'parent', personIds: listPersonIds([...family.parents, child]), isDashed: family.isDashed, points }
   })
 }
 
@@ -75,10 +76,11 @@ export function createConnectors ({ families, couples, siblingPairs }) {
   const buses = families.map(createBus)
   assignLanes(buses)
   return [
-    ...couples.map((couple) => ({ kind: 'spouse', isDashed: false, points: getCouplePoints(couple) })),
+    ...couples.map((couple) => ({ kind: 'spouse', personIds: listPersonIds(couple), isDashed: false, points: getCouplePoints(couple) })),
     ...buses.flatMap(createChildConnectors),
     ...siblingPairs.filter((siblings) => !haveLineToSameParents(siblings)).map(([vertex, sibling]) => ({
       kind: 'sibling',
+      personIds: listPersonIds([vertex, sibling]),
       isDashed: false,
       points: createBracketPoints(vertex, sibling, Math.min(vertex.y, sibling.y) - CARD_HEIGHT / 2 - BRACKET_OFFSET)
     }))

@@ -9,6 +9,7 @@ import { createDisjointSets } from './disjointSets.js'
  * @property {Vertex[]} partners
  * @property {Family[]} parentFamilies
  * @property {Family[]} childFamilies
+ * @property {string[] | null} routedPersonIds For a waypoint, the people whom its line connects.
  * @property {Block} block
  * @property {number} offset From the centre of its block.
  *
@@ -24,8 +25,10 @@ import { createDisjointSets } from './disjointSets.js'
 export const compareText = (text, otherText) => Number(text > otherText) - Number(text < otherText)
 
 export function createVertex (personId, birthIndex) {
-  return { personId, birthIndex, partners: [], parentFamilies: [], childFamilies: [], block: null, offset: 0, x: 0, y: 0 }
+  return { personId, birthIndex, routedPersonIds: null, partners: [], parentFamilies: [], childFamilies: [], block: null, offset: 0, x: 0, y: 0 }
 }
+
+export const listPersonIds = (vertices) => vertices.flatMap((vertex) => vertex.routedPersonIds ?? vertex.personId)
 
 export const createBlock = (members, row = 0) => ({ members, row, x: 0, width: 0, targetX: 0, pendingCount: 0 })
 

@@ -1,4 +1,5 @@
 import { View } from 'react-native'
+import { TREE_MESSAGES } from '../../../components/errorMessages/trees.js'
 import { Button, Card, showToast, Text } from '../../../components/ui/index.js'
 import { useAction, useConfirm, useLibrary } from '../../../hooks/index.js'
 import { useStyles } from '../../../theme/index.js'
@@ -18,7 +19,11 @@ const RESTORE_VERSION_CONFIRMATION = {
   confirmLabel: 'Restore'
 }
 
+/** Restoring a link that breaks a rule of its tree would only be refused again. */
+const breaksRelationRule = (reason) => Object.hasOwn(TREE_MESSAGES, reason)
+
 function getExplanation ({ reason, currentRecord }) {
+  if (breaksRelationRule(reason)) return `The tree was changed elsewhere first. ${TREE_MESSAGES[reason]({})}`
   if (reason !== 'conflict' && reason !== 'deleted') return 'This change couldn’t be saved, so we kept it for you.'
   return currentRecord ? 'Changed in two places at once. We kept both.' : 'Deleted in one place while it was being changed in another.'
 }
@@ -51,7 +56,7 @@ export function OtherVersionCard ({ otherVersion, personNamesById }) {
       ))}
       <View style={styles.buttons}>
         <Button variant='secondary' label='Discard' isCompact onPress={discardVersion} style={styles.button} />
-        <Button label='Restore' isCompact isLoading={isRestoring} onPress={restoreVersion} style={styles.button} />
+        {!breaksRelationRule(otherVersion.reason) && <Button label='Restore' isCompact isLoading={isRestoring} onPress={restoreVersion} style={styles.button} />}
       </View>
     </Card>
   )

@@ -1,0 +1,3 @@
+import Trees from '../../../src/screens/Trees/index.js'
+
+export default Trees

@@ -1,0 +1,3 @@
+import TreeCanvas from '../../../src/screens/TreeCanvas/index.js'
+
+export default TreeCanvas

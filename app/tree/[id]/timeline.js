@@ -1,0 +1,3 @@
+import TreeTimeline from '../../../src/screens/TreeTimeline/index.js'
+
+export default TreeTimeline

@@ -1,0 +1,3 @@
+import TreeEditor from '../../src/screens/TreeEditor/index.js'
+
+export default TreeEditor

@@ -1,0 +1,28 @@
+import { useRouter } from 'expo-router'
+import { useAction, useConfirm, useLibrary } from '../../hooks/index.js'
+import { showToast } from '../ui/index.js'
+
+/** Returns a function that lists the Rename and Delete entries of a tree's menu. */
+export function useTreeActions (onDeleted) {
+  const router = useRouter()
+  const { trees } = useLibrary()
+  const confirm = useConfirm()
+
+  const deleteTree = useAction(async (tree) => {
+    const isConfirmed = await confirm({
+      title: `Delete ${tree.name}?`,
+      message: 'The tree and its links are removed from all your devices. The people in it, and their memories, are kept.',
+      confirmLabel: 'Delete',
+      isDestructive: true
+    })
+    if (!isConfirmed) return
+    await trees.deleteTree(tree.id)
+    showToast(`${tree.name} was deleted`)
+    onDeleted?.()
+  })
+
+  return (tree) => [
+    { label: 'Rename', icon: 'create-outline', onPress: () => router.push(`/tree/${tree.id}/edit`) },
+    { label: 'Delete tree', icon: 'trash-outline', isDestructive: true, onPress: () => deleteTree.run(tree) }
+  ]
+}
