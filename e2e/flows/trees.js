@@ -34,8 +34,9 @@ export async function chooseMenuItem (page, name) {
 
 /** Waits until the card has stopped moving. */
 export async function getCardCenter (page, name) {
-  await getCard(page, name).hover()
-  const { x, y, width, height } = await getCard(page, name).boundingBox()
+  const card = await getCard(page, name).elementHandle()
+  await card.waitForElementState('stable')
+  const { x, y, width, height } = await card.boundingBox()
   return { x: x + width / 2, y: y + height / 2 }
 }
 
@@ -53,7 +54,10 @@ export async function dragCardOnto (page, name, targetName) {
 
 /** Presses a card until its lifted copy appears, and leaves the pointer down. */
 export async function holdCard (page, name) {
-  await getCardCenter(page, name)
+  const { x, y } = await getCardCenter(page, name)
+  const cardCopies = page.getByLabel(await getCard(page, name).getAttribute('aria-label'), { exact: true })
+  const restingCount = await cardCopies.count()
+  await page.mouse.move(x, y)
   await page.mouse.down()
-  await expect(page.getByRole('button', { name: new RegExp(`^${name}`), includeHidden: true })).toHaveCount(2)
+  await expect(cardCopies).toHaveCount(restingCount + 1)
 }

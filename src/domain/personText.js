@@ -1,5 +1,6 @@
 import { getAge, getAnniversaryDate, getYear } from './dates/calendarDate.js'
 import { formatLifeYears } from './dates/formatDate.js'
+import { formatKinship } from './kinship/kinshipTerms.js'
 import { isPersonDeceased } from './personRules.js'
 
 export const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1)
@@ -7,9 +8,10 @@ export const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1)
 /** Joins the parts that have text with middle dots. */
 export const joinDetails = (parts) => parts.filter(Boolean).join(' · ')
 
-/** Returns who `person` is to the user, in lower case, or ''. */
+/** Returns who `person` is to the user, in lower case, or ''. Their own label wins over the derived term. */
 export function getRelationText (person) {
-  return person.isSelf ? 'you' : person.relationLabel
+  if (person.isSelf) return 'you'
+  return person.relationLabel || (person.kinship ? `your ${formatKinship(person.kinship, person.gender)}` : '')
 }
 
 /** Returns the line under a name in a list: "Neighbour · born 1950". */

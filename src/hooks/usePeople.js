@@ -10,6 +10,10 @@ export function usePeopleByIds (ids) {
   return useLibraryQuery({ key: ['peopleByIds', ids], topics: PERSON_TOPICS, load: ({ people }) => people.getPeople(ids), keepPrevious: true })
 }
 
+export function useCloseFamily (id) {
+  return useLibraryQuery({ key: ['closeFamily', id], topics: PERSON_TOPICS, load: ({ relatives }) => relatives.listCloseFamily(id) })
+}
+
 export function useSelfPerson () {
   return useLibraryQuery({ key: ['selfPerson'], topics: PERSON_TOPICS, load: ({ people }) => people.getSelfPerson() })
 }

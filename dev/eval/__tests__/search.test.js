@@ -11,7 +11,7 @@ test('prints one line', () => {
   expect(output).toMatch(/^[^\n]+\n$/)
 })
 
-test.each(cases.queries.filter((query) => query.category !== 'kinship'))('$category: $queryText', ({ queryText, expectedFirstId, expectedIds = [], excludedIds = [] }) => {
+test.each(cases.queries)('$category: $queryText', ({ queryText, expectedFirstId, expectedIds = [], excludedIds = [] }) => {
   const { resultIds } = JSON.parse(output).find((result) => result.queryText === queryText)
 
   if (expectedFirstId) expect(resultIds[0]).toBe(expectedFirstId)

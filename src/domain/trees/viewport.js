@@ -6,7 +6,7 @@ import { CARD_HEIGHT, CARD_WIDTH } from './layout/dimensions.js'
  * @typedef {{ width: number, height: number }} Size
  */
 
-export const READING_SCALE = 0.9
+export const READING_SCALE = 0.8
 export const MAX_SCALE = 2
 const MIN_FULL_DETAIL_SCALE = 0.55
 const MIN_CARD_SCALE = 0.26
@@ -33,7 +33,9 @@ export function getFittingCamera ({ left, top, right, bottom }, { width, height 
 export function getOverviewCamera ({ bounds, positions }, size, personIds) {
   const fittingCamera = getFittingCamera(bounds, size)
   if (getDetailLevel(fittingCamera.scale) === 'full') return fittingCamera
-  return getCameraAt(positions.get(personIds.find((id) => positions.has(id))) ?? positions.values().next().value)
+  const camera = getCameraAt(positions.get(personIds.find((id) => positions.has(id))) ?? positions.values().next().value)
+  const topAlignedY = bounds.top + (size.height / 2 - FIT_PADDING) / camera.scale
+  return { ...camera, y: Math.max(camera.y, Math.min(topAlignedY, getCameraAt({ x: 0, y: (bounds.top + bounds.bottom) / 2 }).y)) }
 }
 
 /** Returns the cards and connectors that touch `region`. @param {import('./layoutTree.js').TreeLayout} layout */

@@ -7,7 +7,7 @@ async function loadQueue ({ otherVersions: service, records }) {
   const [pendingChanges, otherVersions] = await Promise.all([service.listPendingChanges(MAX_LISTED_CHANGE_COUNT), service.listOtherVersions()])
   const personIds = [...pendingChanges, ...otherVersions]
     .flatMap(({ fields, currentRecord }) => [fields, currentRecord])
-    .flatMap((fields) => fields?.personIds ?? fields?.personId ?? [])
+    .flatMap((fields) => fields?.personIds ?? [fields?.personId, fields?.fromPersonId, fields?.toPersonId].filter(Boolean))
   const people = await records.getMany('person', [...new Set(personIds)])
   return { pendingChanges, otherVersions, personNamesById: new Map(people.map(({ id, name }) => [id, name])) }
 }

@@ -73,7 +73,7 @@ export function useCanvasGesture ({ camera: { x, y, scale }, size, bounds, minSc
     scheduleOnRN(signalLift)
   }
 
-  const pan = Gesture.Pan().withTestId('canvasPan').averageTouches(true).minDistance(MAX_TAP_DISTANCE)
+  const pan = Gesture.Pan().averageTouches(true).minDistance(MAX_TAP_DISTANCE)
     .onBegin((event) => {
       cancelAnimation(x)
       cancelAnimation(y)

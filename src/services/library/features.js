@@ -5,6 +5,8 @@ import { memoryPeopleProjection } from '../../storage/memoryPeople.js'
 import { createFaceQueueService } from '../faces/faceQueueService.js'
 import { createFacesService } from '../faces/facesService.js'
 import { createImageConsentService } from '../imageConsent/imageConsentService.js'
+import { createKinshipService } from '../kinship/kinshipService.js'
+import { createRelativesService } from '../kinship/relativesService.js'
 import { createFileStore } from '../media/fileStore.js'
 import { createMediaService } from '../media/mediaService.js'
 import { createUploadService } from '../media/uploadService.js'
@@ -33,6 +35,7 @@ export const SERVICE_FACTORIES = {
   fileStore: createFileStore,
   uploads: createUploadService,
   media: createMediaService,
+  kinship: createKinshipService,
   people: createPeopleService,
   memories: createMemoriesService,
   faces: createFacesService,
@@ -40,5 +43,6 @@ export const SERVICE_FACTORIES = {
   photoImport: createPhotoImportService,
   trees: createTreesService,
   search: createSearchService,
+  relatives: createRelativesService,
   otherVersions: createOtherVersionsService
 }

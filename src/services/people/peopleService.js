@@ -6,8 +6,10 @@ import { selectRecentPersonIds } from '../../storage/memoryPeople.js'
 import { listRecords } from '../../storage/recordQueries.js'
 
 /**
- * A Person record, with the private fields of its PersonNote, its portrait, and whether it is the user.
- * @typedef {import('../../storage/recordQueries.js').LibraryRecord & { isSelf: boolean, portrait: import('../media/mediaService.js').Media | null }} Person
+ * A Person record, with the private fields of its PersonNote, its portrait, and who it is to the user.
+ * @typedef {import('../../storage/recordQueries.js').LibraryRecord & {
+ *   isSelf: boolean, kinship: import('../../domain/kinship/findKinship.js').Kinship | null, portrait: import('../media/mediaService.js').Media | null
+ * }} Person
  */
 
 const PERSON_FIELD_NAMES = Object.keys(personEntity.schema.shape)
@@ -24,7 +26,7 @@ function assertLifeDatesValid (values) {
   if (fieldNames.length > 0) throw new KinleafError('invalid_fields', `person has invalid fields: ${fieldNames}`, { fieldErrors })
 }
 
-export function createPeopleService ({ database, records, settings, createId, deriveId }) {
+export function createPeopleService ({ database, records, settings, kinship, createId, deriveId }) {
   const getSelfPersonId = () => settings.getSetting('selfPersonId')
 
   // A PersonNote has a deterministic id, so it is cleared and never deleted.
@@ -41,10 +43,12 @@ export function createPeopleService ({ database, records, settings, createId, de
     const selfPersonId = await getSelfPersonId()
     const portraits = await records.getMany('media', personRecords.flatMap((record) => record.coverMediaId ?? []))
     const portraitsById = new Map(portraits.map((portrait) => [portrait.id, portrait]))
-    return personRecords.map((record) => ({
+    const kinships = selfPersonId ? await kinship.getKinships(selfPersonId, personRecords.map((record) => record.id)) : []
+    return personRecords.map((record, index) => ({
       ...record,
       ...notesByPersonId.get(record.id) ?? EMPTY_PRIVATE_FIELDS,
       isSelf: record.id === selfPersonId,
+      kinship: kinships[index] ?? null,
       portrait: portraitsById.get(record.coverMediaId) ?? null
     }))
   }

@@ -21,7 +21,7 @@ import { createSearchSuggestions } from './searchSuggestions.js'
  */
 
 /** The topics of `records.subscribe` after which the same query can give other results. */
-export const SEARCH_TOPICS = [...searchProjection.entities, 'setting', 'searchIndex']
+export const SEARCH_TOPICS = [...searchProjection.entities, 'setting', 'relation', 'searchIndex']
 
 const DEFAULT_LIMIT = 20
 

@@ -1,3 +1,4 @@
+import { selectRelationsOfPeople } from '../../storage/personRelations.js'
 import { listRecords } from '../../storage/recordQueries.js'
 
 export const createDeletions = (entity, records) => records.map(({ id }) => ({ entity, id, isDeleted: true }))
@@ -17,7 +18,7 @@ export function addTreeDeletionRules (records) {
   records.addDeletionRule('person', async (transaction, personIds) => createRemovalEdits({
     trees: await listRecords(transaction, 'tree'),
     nodes: await listRecords(transaction, 'treeNode'),
-    relations: await listRecords(transaction, 'relation')
+    relations: await selectRelationsOfPeople(transaction, personIds)
   }, personIds))
 
   records.addDeletionRule('tree', async (transaction, treeIds) => [

@@ -1,6 +1,7 @@
 import { faceQueue } from './faceQueue.js'
 import { localFiles } from './localFiles.js'
 import { records } from './records.js'
+import { relationIndexes } from './relationIndexes.js'
 import { search } from './search.js'
 
 /** Applied in order, each once. A released migration never changes: append another. */
@@ -8,5 +9,6 @@ export const MIGRATIONS = [
   records,
   search,
   localFiles,
-  faceQueue
+  faceQueue,
+  relationIndexes
 ]

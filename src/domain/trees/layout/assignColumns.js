@@ -3,8 +3,13 @@ import { updateOffsets } from './arrangePartners.js'
 import { BLOCK_GAP } from './dimensions.js'
 
 const ORDERING_SWEEP_COUNT = 4
-const CENTERING_SWEEP_COUNT = 8
+/** For each centring sweep, how strongly children are also drawn together. The last sweeps only align. */
+const COMPACTION_FACTORS = [0.3, 0.3, 0.3, 0.2, 0.1, 0, 0, 0]
+const MAX_ATTEMPT_COUNT = 12
+const ATTEMPT_BLOCK_BUDGET = 600
+const GOLDEN_RATIO = 1.618034
 
+const compareTargets = (block, otherBlock) => block.targetX - otherBlock.targetX
 const getX = (vertex) => vertex.block.x + vertex.offset
 const getParentsX = ({ parents }) => (getX(parents[0]) + getX(parents.at(-1))) / 2
 const getChildrenX = ({ children }) => (getX(children[0]) + getX(children.at(-1))) / 2
@@ -52,9 +57,9 @@ function orientBlock (block) {
   updateOffsets(block)
 }
 
-function mapOlderSiblingBlocks (blocks) {
+function mapOlderSiblingBlocks (families) {
   const olderBlocksByBlock = new Map()
-  for (const { children } of new Set(blocks.flatMap((block) => block.members.flatMap((member) => member.childFamilies)))) {
+  for (const { children } of families) {
     children.slice(1).forEach(({ block }, index) => {
       if (children[index].block.row === block.row) appendValue(olderBlocksByBlock, block, children[index].block)
     })
@@ -66,7 +71,7 @@ function mapOlderSiblingBlocks (blocks) {
 function sortRow (row, olderBlocksByBlock) {
   const sortedBlocks = []
   const visitedBlocks = new Set()
-  for (const startBlock of row.sort((block, otherBlock) => block.targetX - otherBlock.targetX)) {
+  for (const startBlock of row.sort(compareTargets)) {
     const stack = visitedBlocks.has(startBlock) ? [] : [startBlock]
     while (stack.length > 0) {
       visitedBlocks.add(stack.at(-1))
@@ -102,24 +107,46 @@ function orderRows (rows, olderBlocksByBlock) {
 function centerFamilies (rows) {
   const getMisalignment = (family) => getChildrenX(family) - getParentsX(family)
   const rowsFromBottom = [...rows].reverse()
-  for (let sweepIndex = 0; sweepIndex < CENTERING_SWEEP_COUNT; sweepIndex++) {
+  for (const compactionFactor of COMPACTION_FACTORS) {
+    const getChildShift = (family, child) => compactionFactor * (getChildrenX(family) - getX(child)) - getMisalignment(family)
     for (const row of rowsFromBottom) {
       for (const block of row) block.targetX = block.x + (getMean(block, 'childFamilies', getMisalignment) ?? 0)
       packRow(row)
     }
     for (const row of rows) {
-      for (const block of row) block.targetX = block.x - (getMean(block, 'parentFamilies', getMisalignment) ?? 0)
+      for (const block of row) block.targetX = block.x + (getMean(block, 'parentFamilies', getChildShift) ?? 0)
       packRow(row)
     }
   }
 }
 
+/** Returns the total horizontal length of the lines between parents and children. */
+function measureLineLength (families) {
+  return families.reduce((length, family) => {
+    const xs = [getParentsX(family), ...family.children.map(getX)]
+    return length + Math.max(...xs) - Math.min(...xs)
+  }, 0)
+}
+
+/** The first attempt starts from the given order, and each later one from a fixed scramble of it. */
+const getStartFraction = (index, blockCount, attemptIndex) => attemptIndex === 0 ? index / blockCount : ((index + 1) * attemptIndex * GOLDEN_RATIO) % 1
+
 /** Sets `x` on the blocks of one connected component, which arrive in depth-first order. */
 export function assignColumns (blocks) {
+  const families = [...new Set(blocks.flatMap((block) => block.members.flatMap((member) => member.childFamilies)))]
+  const olderBlocksByBlock = mapOlderSiblingBlocks(families)
   const rows = [...groupBy(blocks, (block) => block.row).values()].sort((row, otherRow) => row[0].row - otherRow[0].row)
   const widestRowWidth = rows.reduce((width, row) => Math.max(width, row.reduce((sum, block) => sum + block.width + BLOCK_GAP, 0)), 0)
-  blocks.forEach((block, index) => { block.targetX = index / blocks.length * widestRowWidth })
-  rows.forEach(packRow)
-  orderRows(rows, mapOlderSiblingBlocks(blocks))
-  centerFamilies(rows)
+  // The sweeps find a local optimum, so a small component, where every line is noticed, gets several starts.
+  const attemptCount = Math.min(blocks.length, MAX_ATTEMPT_COUNT, Math.ceil(ATTEMPT_BLOCK_BUDGET / blocks.length))
+  let best = null
+  for (let attemptIndex = 0; attemptIndex < attemptCount; attemptIndex++) {
+    blocks.forEach((block, index) => { block.targetX = getStartFraction(index, blocks.length, attemptIndex) * widestRowWidth })
+    for (const row of rows) packRow(row.sort(compareTargets))
+    orderRows(rows, olderBlocksByBlock)
+    centerFamilies(rows)
+    const lineLength = Math.round(measureLineLength(families))
+    if (!best || lineLength < best.lineLength) best = { lineLength, states: blocks.map(({ x, members }) => ({ x, members: [...members] })) }
+  }
+  blocks.forEach((block, index) => updateOffsets(Object.assign(block, best.states[index])))
 }

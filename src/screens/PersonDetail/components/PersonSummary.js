@@ -3,6 +3,7 @@ import { Skeleton, Text } from '../../../components/ui/index.js'
 import { capitalize, getAgeText, getRelationText, joinDetails } from '../../../domain/personText.js'
 import { useToday } from '../../../hooks/index.js'
 import { useStyles } from '../../../theme/index.js'
+import { CloseFamily } from './CloseFamily.js'
 import { PortraitButton } from './PortraitButton.js'
 
 const PORTRAIT_SIZE = 112
@@ -16,6 +17,7 @@ export function PersonSummary ({ person }) {
       <PortraitButton person={person} size={PORTRAIT_SIZE} />
       <Text role='heading' variant='display' align='center'>{person.name}</Text>
       {details !== '' && <Text color='textSecondary' align='center'>{capitalize(details)}</Text>}
+      <CloseFamily personId={person.id} />
     </View>
   )
 }

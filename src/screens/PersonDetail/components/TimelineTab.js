@@ -3,10 +3,12 @@ import { useRouter } from 'expo-router'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { TimelineRow } from '../../../components/memories/TimelineRow.js'
 import { Button, QueryBoundary } from '../../../components/ui/index.js'
+import { getFamilyEvents } from '../../../domain/kinship/closeFamily.js'
 import { getFirstName } from '../../../domain/personRules.js'
 import { buildTimeline, getLifeEvents } from '../../../domain/timeline.js'
 import { useLibraryPages } from '../../../hooks/index.js'
 import { MEMORY_TOPICS } from '../../../hooks/topics.js'
+import { useCloseFamily } from '../../../hooks/usePeople.js'
 import { useTheme } from '../../../theme/index.js'
 
 export function TimelineTab ({ person, header }) {
@@ -18,7 +20,9 @@ export function TimelineTab ({ person, header }) {
     topics: MEMORY_TOPICS,
     load: ({ memories }, page) => memories.listMemoriesOfPerson(person.id, page)
   })
-  const entries = query.data ? buildTimeline({ lifeEvents: getLifeEvents(person), memories: query.data, hasMoreMemories: query.hasNextPage }) : []
+  const { data: closeFamily = [] } = useCloseFamily(person.id)
+  const lifeEvents = [...getFamilyEvents(person, closeFamily), ...getLifeEvents(person)]
+  const entries = query.data ? buildTimeline({ lifeEvents, memories: query.data, hasMoreMemories: query.hasNextPage }) : []
 
   const footer = (
     <QueryBoundary query={query}>

@@ -16,7 +16,7 @@ function Snippet ({ snippet }) {
 export const PersonResult = memo(function PersonResult ({ result, recentText, onOpen }) {
   const { person, title, snippet } = result
   const isRelationLabel = snippet?.fieldName === 'relationLabel'
-  const details = getPersonSubtitle(isRelationLabel ? { ...person, relationLabel: '' } : person)
+  const details = getPersonSubtitle(isRelationLabel ? { ...person, relationLabel: '', kinship: null } : person)
   const subtitle = snippet ? <><Snippet snippet={snippet} />{details && `${isRelationLabel ? ' · ' : '\n'}${details}`}</> : details
   return <PersonRow person={person} title={<HighlightedText {...title} />} subtitle={subtitle} onPress={() => onOpen(result, recentText)} />
 })

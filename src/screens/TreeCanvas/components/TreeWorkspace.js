@@ -17,7 +17,7 @@ import { Toolbar } from './Toolbar.js'
 
 function getHint ({ people, relations }) {
   if (people.length === 0 || relations.length > 0) return null
-  return people.length === 1 ? 'Tap the card to add family' : 'Drag one card onto another to link them'
+  return people.length === 1 ? 'Tap the card to add family' : 'Drag a card onto a relative'
 }
 
 /** @param {{ graph: import('../../../services/trees/treesService.js').TreeGraph, canEdit: boolean }} props Without `canEdit`, no edit control is shown. */
