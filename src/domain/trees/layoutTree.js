@@ -32,24 +32,26 @@ export function getCardBounds (positions) {
 /** Returns the connected components, largest first, each in depth-first order so that relatives start near each other. */
 function findComponents (blocks) {
   const visitedBlocks = new Set()
-  const components = blocks.map((startBlock) => {
+  const components = []
+  for (const startBlock of blocks) {
+    if (visitedBlocks.has(startBlock)) continue
     const component = []
     const stack = [startBlock]
+    const pushBlocks = (vertices) => vertices.forEach((_, index) => stack.push(vertices[vertices.length - 1 - index].block))
     while (stack.length > 0) {
       const block = stack.pop()
       if (visitedBlocks.has(block)) continue
       visitedBlocks.add(block)
       component.push(block)
-      const relatives = block.members.flatMap((member) => [
-        ...member.childFamilies.flatMap((family) => family.children),
-        ...member.parentFamilies.flatMap((family) => family.parents),
-        ...member.partners
-      ])
-      for (const relative of relatives.reverse()) stack.push(relative.block)
+      for (const member of block.members) {
+        pushBlocks(member.partners)
+        for (const family of member.parentFamilies) pushBlocks(family.parents)
+        for (const family of member.childFamilies) pushBlocks(family.children)
+      }
     }
-    return component
-  })
-  return components.filter((component) => component.length > 0).sort((component, otherComponent) => otherComponent.length - component.length)
+    components.push(component)
+  }
+  return components.sort((component, otherComponent) => otherComponent.length - component.length)
 }
 
 /** Places the components side by side, with their top rows aligned. */

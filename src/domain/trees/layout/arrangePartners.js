@@ -14,19 +14,19 @@ export function arrangePartners (blocks, couples) {
   const neighborsByVertex = new Map()
   const getNeighbors = (vertex) => neighborsByVertex.get(vertex) ?? []
   const chains = createDisjointSets()
-  for (const [vertex, partner] of [...couples].sort((couple, otherCouple) => getPartnerCount(couple) - getPartnerCount(otherCouple))) {
+  for (const [vertex, partner] of couples.filter(([{ block }]) => block.members.length > 2).sort((couple, otherCouple) => getPartnerCount(couple) - getPartnerCount(otherCouple))) {
     const canBeAdjacent = vertex.block === partner.block && getNeighbors(vertex).length < 2 && getNeighbors(partner).length < 2
     if (!canBeAdjacent || !chains.mergeSets(vertex, partner)) continue
     appendValue(neighborsByVertex, vertex, partner)
     appendValue(neighborsByVertex, partner, vertex)
   }
 
-  for (const block of blocks) {
+  for (const block of blocks.filter(({ members }) => members.length > 2)) {
     const orderedMembers = new Set()
     for (const chainEnd of block.members.filter((member) => getNeighbors(member).length < 2)) {
       for (let member = chainEnd; member; member = getNeighbors(member).find((neighbor) => !orderedMembers.has(neighbor))) orderedMembers.add(member)
     }
     block.members = [...orderedMembers]
-    updateOffsets(block)
   }
+  blocks.forEach(updateOffsets)
 }

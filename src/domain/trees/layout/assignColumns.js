@@ -11,48 +11,64 @@ const GOLDEN_RATIO = 1.618034
 
 const compareTargets = (block, otherBlock) => block.targetX - otherBlock.targetX
 const getX = (vertex) => vertex.block.x + vertex.offset
-const getParentsX = ({ parents }) => (getX(parents[0]) + getX(parents.at(-1))) / 2
-const getChildrenX = ({ children }) => (getX(children[0]) + getX(children.at(-1))) / 2
+const getParentsX = ({ parents }) => (getX(parents[0]) + getX(parents[parents.length - 1])) / 2
+const getChildrenX = ({ children }) => (getX(children[0]) + getX(children[children.length - 1])) / 2
 
-/** Returns the mean of `getValue` over the families in `member[familyListName]` of the block's members, or null if there are none. */
-function getMean (block, familyListName, getValue) {
-  let sum = 0
-  let count = 0
-  for (const member of block.members) {
-    for (const family of member[familyListName]) {
-      sum += getValue(family, member)
-      count++
+/** Lists on each block the families of its members, which every sweep reads. Returns all the families. */
+function linkFamilies (blocks) {
+  const families = new Set()
+  for (const block of blocks) {
+    block.parentLinks = []
+    block.childLinks = []
+    for (const member of block.members) {
+      for (const family of member.parentFamilies) block.parentLinks.push({ family, member })
+      for (const family of member.childFamilies) {
+        if (family.parents[0] === member || family.parents[0].block !== block) block.childLinks.push({ family, member })
+        families.add(family)
+      }
     }
   }
-  return count > 0 ? sum / count : null
+  return [...families]
+}
+
+/** Returns the mean of `getValue(family, member)` over `links`, or `fallback` if there are none. */
+function getMean (links, getValue, fallback) {
+  if (links.length === 0) return fallback
+  let sum = 0
+  for (let index = 0; index < links.length; index++) sum += getValue(links[index].family, links[index].member)
+  return sum / links.length
 }
 
 /** Moves the blocks as near to their `targetX` as their order and widths allow (isotonic regression by pooling neighbours). */
 function packRow (row) {
-  const pools = []
+  const poolShifts = new Float64Array(row.length)
+  const poolSizes = new Int32Array(row.length)
+  let poolCount = 0
   let packedX = 0
-  for (const block of row) {
+  for (let index = 0; index < row.length; index++) {
+    const block = row[index]
     block.x = packedX + block.width / 2
     packedX += block.width + BLOCK_GAP
-    const pool = { shiftSum: block.targetX - block.x, count: 1 }
-    while (pools.length > 0 && pools.at(-1).shiftSum / pools.at(-1).count > pool.shiftSum / pool.count) {
-      const { shiftSum, count } = pools.pop()
-      pool.shiftSum += shiftSum
-      pool.count += count
+    let shift = block.targetX - block.x
+    let size = 1
+    while (poolCount > 0 && poolShifts[poolCount - 1] > shift) {
+      poolCount--
+      shift = (shift * size + poolShifts[poolCount] * poolSizes[poolCount]) / (size + poolSizes[poolCount])
+      size += poolSizes[poolCount]
     }
-    pools.push(pool)
+    poolShifts[poolCount] = shift
+    poolSizes[poolCount++] = size
   }
-  let index = 0
-  for (const { shiftSum, count } of pools) {
-    for (const endIndex = index + count; index < endIndex; index++) row[index].x += shiftSum / count
+  for (let poolIndex = 0, index = 0; poolIndex < poolCount; poolIndex++) {
+    for (const endIndex = index + poolSizes[poolIndex]; index < endIndex; index++) row[index].x += poolShifts[poolIndex]
   }
 }
 
 /** Turns a block so that each partner is on the side of their own parents. */
 function orientBlock (block) {
-  if (block.members.length === 1) return
-  const meanParentsX = getMean(block, 'parentFamilies', getParentsX)
-  if (getMean(block, 'parentFamilies', (family, member) => member.offset * (getParentsX(family) - meanParentsX)) >= 0) return
+  if (block.members.length === 1 || block.parentLinks.length < 2) return
+  const meanParentsX = getMean(block.parentLinks, getParentsX)
+  if (getMean(block.parentLinks, (family, member) => member.offset * (getParentsX(family) - meanParentsX)) >= 0) return
   block.members.reverse()
   updateOffsets(block)
 }
@@ -71,11 +87,14 @@ function mapOlderSiblingBlocks (families) {
 function sortRow (row, olderBlocksByBlock) {
   const sortedBlocks = []
   const visitedBlocks = new Set()
+  const isUnvisited = (block) => !visitedBlocks.has(block)
+  const stack = []
   for (const startBlock of row.sort(compareTargets)) {
-    const stack = visitedBlocks.has(startBlock) ? [] : [startBlock]
+    if (isUnvisited(startBlock)) stack.push(startBlock)
     while (stack.length > 0) {
-      visitedBlocks.add(stack.at(-1))
-      const olderBlock = olderBlocksByBlock.get(stack.at(-1))?.find((block) => !visitedBlocks.has(block))
+      const block = stack[stack.length - 1]
+      visitedBlocks.add(block)
+      const olderBlock = olderBlocksByBlock.get(block)?.find(isUnvisited)
       if (olderBlock) stack.push(olderBlock)
       else sortedBlocks.push(stack.pop())
     }
@@ -85,11 +104,11 @@ function sortRow (row, olderBlocksByBlock) {
 
 /** Reduces crossings by sorting each row by the positions of its children, then of its parents. */
 function orderRows (rows, olderBlocksByBlock) {
-  const getXAboveChildren = (block) => getMean(block, 'childFamilies', getChildrenX)
-  const getXBelowParents = (block) => getMean(block, 'parentFamilies', getParentsX)
+  const getXAboveChildren = (block) => getMean(block.childLinks, getChildrenX, block.x)
+  const getXBelowParents = (block) => getMean(block.parentLinks, getParentsX, null) ?? getXAboveChildren(block)
 
   function orderRow (rowIndex, getTargetX) {
-    for (const block of rows[rowIndex]) block.targetX = getTargetX(block) ?? block.x
+    for (const block of rows[rowIndex]) block.targetX = getTargetX(block)
     rows[rowIndex] = sortRow(rows[rowIndex], olderBlocksByBlock)
     packRow(rows[rowIndex])
   }
@@ -97,7 +116,7 @@ function orderRows (rows, olderBlocksByBlock) {
   for (let sweepIndex = 0; sweepIndex < ORDERING_SWEEP_COUNT; sweepIndex++) {
     for (let rowIndex = rows.length - 2; rowIndex >= 0; rowIndex--) orderRow(rowIndex, getXAboveChildren)
     for (let rowIndex = 1; rowIndex < rows.length; rowIndex++) {
-      orderRow(rowIndex, (block) => getXBelowParents(block) ?? getXAboveChildren(block))
+      orderRow(rowIndex, getXBelowParents)
       rows[rowIndex].forEach(orientBlock)
     }
   }
@@ -110,11 +129,11 @@ function centerFamilies (rows) {
   for (const compactionFactor of COMPACTION_FACTORS) {
     const getChildShift = (family, child) => compactionFactor * (getChildrenX(family) - getX(child)) - getMisalignment(family)
     for (const row of rowsFromBottom) {
-      for (const block of row) block.targetX = block.x + (getMean(block, 'childFamilies', getMisalignment) ?? 0)
+      for (const block of row) block.targetX = block.x + getMean(block.childLinks, getMisalignment, 0)
       packRow(row)
     }
     for (const row of rows) {
-      for (const block of row) block.targetX = block.x + (getMean(block, 'parentFamilies', getChildShift) ?? 0)
+      for (const block of row) block.targetX = block.x + getMean(block.parentLinks, getChildShift, 0)
       packRow(row)
     }
   }
@@ -133,7 +152,7 @@ const getStartFraction = (index, blockCount, attemptIndex) => attemptIndex === 0
 
 /** Sets `x` on the blocks of one connected component, which arrive in depth-first order. */
 export function assignColumns (blocks) {
-  const families = [...new Set(blocks.flatMap((block) => block.members.flatMap((member) => member.childFamilies)))]
+  const families = linkFamilies(blocks)
   const olderBlocksByBlock = mapOlderSiblingBlocks(families)
   const rows = [...groupBy(blocks, (block) => block.row).values()].sort((row, otherRow) => row[0].row - otherRow[0].row)
   const widestRowWidth = rows.reduce((width, row) => Math.max(width, row.reduce((sum, block) => sum + block.width + BLOCK_GAP, 0)), 0)
@@ -145,6 +164,7 @@ export function assignColumns (blocks) {
     for (const row of rows) packRow(row.sort(compareTargets))
     orderRows(rows, olderBlocksByBlock)
     centerFamilies(rows)
+    if (attemptCount === 1) return
     const lineLength = Math.round(measureLineLength(families))
     if (!best || lineLength < best.lineLength) best = { lineLength, states: blocks.map(({ x, members }) => ({ x, members: [...members] })) }
   }

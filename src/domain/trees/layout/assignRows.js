@@ -31,19 +31,19 @@ function findCycle (startBlock, findPendingEdge) {
 function assignLowerBounds (blocks, edges) {
   const edgesByParent = groupBy(edges, (edge) => edge.parent)
   const edgesByChild = groupBy(edges, (edge) => edge.child)
-  const pendingEdges = new Set(edges)
-  const droppedEdges = new Set()
-  const listPendingEdges = (block) => block.members.flatMap((member) => edgesByChild.get(member) ?? []).filter((edge) => pendingEdges.has(edge))
+  const listPendingEdges = (block) => block.members.flatMap((member) => edgesByChild.get(member) ?? []).filter((edge) => edge.state === 'pending')
 
   function resolveBlocks (candidateBlocks) {
-    for (const block of candidateBlocks) block.pendingCount = listPendingEdges(block).length
     const queue = candidateBlocks.filter((block) => block.pendingCount === 0)
     for (const block of queue) {
-      for (const edge of block.members.flatMap((member) => edgesByParent.get(member) ?? [])) {
-        if (!pendingEdges.delete(edge)) continue
-        const childBlock = edge.child.block
-        childBlock.row = Math.max(childBlock.row, block.row + 1)
-        if (--childBlock.pendingCount === 0) queue.push(childBlock)
+      for (const member of block.members) {
+        for (const edge of edgesByParent.get(member) ?? []) {
+          if (edge.state !== 'pending') continue
+          edge.state = 'resolved'
+          const childBlock = edge.child.block
+          childBlock.row = Math.max(childBlock.row, block.row + 1)
+          if (--childBlock.pendingCount === 0) queue.push(childBlock)
+        }
       }
     }
   }
@@ -53,26 +53,30 @@ function assignLowerBounds (blocks, edges) {
     const { child } = coupleEdge ?? cycle[0]
     const { block } = child
     if (!coupleEdge) {
-      pendingEdges.delete(cycle[0])
-      droppedEdges.add(cycle[0])
+      cycle[0].state = 'dropped'
+      block.pendingCount--
       return [block]
     }
     block.members = block.members.filter((member) => member !== child)
     child.block = createBlock([child], block.row)
+    child.block.pendingCount = listPendingEdges(child.block).length
+    block.pendingCount -= child.block.pendingCount
     blocks.push(child.block)
     return [block, child.block]
   }
 
+  for (const edge of edges) edge.child.block.pendingCount++
   resolveBlocks(blocks)
   for (const block of blocks) {
     while (block.pendingCount > 0) resolveBlocks(breakCycle(findCycle(block, (current) => listPendingEdges(current)[0])))
   }
-  return edges.filter((edge) => !droppedEdges.has(edge))
+  return edges.filter((edge) => edge.state === 'resolved')
 }
 
 /** Moves groups of blocks up or down until each touches a relative's row, which brings in-laws next to their generation. */
 function tightenRows (blocks, edges) {
   const getSlack = ({ parent, child }) => child.block.row - parent.block.row - 1
+  if (edges.every((edge) => getSlack(edge) === 0)) return
   const groupsByBlock = new Map(blocks.map((block) => [block, { blocks: [block], edges: [] }]))
   const getGroup = (vertex) => groupsByBlock.get(vertex.block)
   const isCrossing = (edge) => getGroup(edge.parent) !== getGroup(edge.child)
@@ -108,7 +112,7 @@ function addWaypoints ({ families }, blocks) {
   // The loop also visits the families that it appends.
   for (const family of families) {
     const nextRow = Math.max(...family.parents.map((parent) => parent.block.row)) + 1
-    const isDistant = (child) => child.block.row > nextRow && !family.hiddenChildren.has(child)
+    const isDistant = (child) => child.block.row > nextRow && !family.hiddenChildren.includes(child)
     const distantChildren = family.children.filter(isDistant)
     if (distantChildren.length === 0) continue
     const waypoint = createVertex(null, distantChildren[0].birthIndex)
@@ -130,7 +134,10 @@ function addWaypoints ({ families }, blocks) {
 /** Groups partners into blocks and gives each block a row below those of its parents. @returns {import('./familyGraph.js').Block[]} */
 export function assignRows (graph) {
   const blocks = createBlocks(graph)
-  const edges = graph.families.flatMap(({ parents, children }) => parents.flatMap((parent) => children.map((child) => ({ parent, child }))))
+  const edges = []
+  for (const { parents, children } of graph.families) {
+    for (const parent of parents) for (const child of children) edges.push({ parent, child, state: 'pending' })
+  }
   tightenRows(blocks, assignLowerBounds(blocks, edges))
   addWaypoints(graph, blocks)
   for (const family of graph.families) family.children.sort((child, otherChild) => child.birthIndex - otherChild.birthIndex)

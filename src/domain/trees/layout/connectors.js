@@ -42,7 +42,7 @@ function getOrigin ({ parents }) {
 
 function createBus (family) {
   const origin = getOrigin(family)
-  const children = family.children.filter((child) => !family.hiddenChildren.has(child))
+  const children = family.children.filter((child) => !family.hiddenChildren.includes(child))
   const xs = [origin.x, ...children.map((child) => child.x)]
   return { family, origin, children, top: getBottom(family.parents), left: Math.min(...xs), right: Math.max(...xs), y: 0 }
 }
@@ -69,7 +69,7 @@ function createChildConnectors ({ family, origin, children, y }) {
 }
 
 const haveLineToSameParents = (siblings) => siblings[0].parentFamilies.some((family) =>
-  siblings.every((sibling) => sibling.parentFamilies.includes(family) && !family.hiddenChildren.has(sibling)))
+  siblings.every((sibling) => sibling.parentFamilies.includes(family) && !family.hiddenChildren.includes(sibling)))
 
 /** @returns {Connector[]} */
 export function createConnectors ({ families, couples, siblingPairs }) {

@@ -17,23 +17,24 @@ import { createDisjointSets } from './disjointSets.js'
  * @property {Vertex[]} parents
  * @property {Vertex[]} children
  * @property {boolean} isDashed
- * @property {Set<Vertex>} hiddenChildren Those who are placed here by a sibling link, and get no line to the parents.
+ * @property {Vertex[]} hiddenChildren Those who are placed here by a sibling link, and get no line to the parents.
  *
  * @typedef {{ members: Vertex[], row: number, x: number, width: number }} Block Partners who stay side by side.
  */
 
 export const compareText = (text, otherText) => Number(text > otherText) - Number(text < otherText)
 
+// Coordinates start as NaN, so that the engine stores them as floats from the start and never converts the objects.
 export function createVertex (personId, birthIndex) {
-  return { personId, birthIndex, routedPersonIds: null, partners: [], parentFamilies: [], childFamilies: [], block: null, offset: 0, x: 0, y: 0 }
+  return { personId, birthIndex, routedPersonIds: null, partners: [], parentFamilies: [], childFamilies: [], block: null, offset: NaN, x: NaN, y: NaN }
 }
 
-export const listPersonIds = (vertices) => vertices.flatMap((vertex) => vertex.routedPersonIds ?? vertex.personId)
+export const listPersonIds = (vertices) => [].concat(...vertices.map((vertex) => vertex.routedPersonIds ?? vertex.personId))
 
-export const createBlock = (members, row = 0) => ({ members, row, x: 0, width: 0, targetX: 0, pendingCount: 0 })
+export const createBlock = (members, row = 0) => ({ members, row, x: NaN, width: NaN, targetX: NaN, pendingCount: 0, parentLinks: null, childLinks: null })
 
 export function createFamily (parents, isDashed) {
-  const family = { parents, children: [], isDashed, hiddenChildren: new Set() }
+  const family = { parents, children: [], isDashed, hiddenChildren: [] }
   for (const parent of parents) parent.childFamilies.push(family)
   return family
 }
@@ -54,8 +55,10 @@ function createVertices (people) {
 function createFamilies (parentLinks) {
   const familiesByKey = new Map()
   for (const [child, childLinks] of groupBy(parentLinks, (link) => link.to)) {
-    for (const [isDashed, links] of groupBy(childLinks, (link) => link.isDashed)) {
-      const parents = [...new Set(links.map((link) => link.from))].slice(0, 2)
+    for (const isDashed of [false, true]) {
+      const parents = childLinks.filter((link) => link.isDashed === isDashed).map((link) => link.from).slice(0, 2)
+      if (parents[0] === parents[1]) parents.pop()
+      if (parents.length === 0) continue
       const key = `${parents[0].birthIndex} ${parents[1]?.birthIndex} ${isDashed}`
       if (!familiesByKey.has(key)) familiesByKey.set(key, createFamily(parents, isDashed))
       addChild(familiesByKey.get(key), child)
@@ -77,7 +80,7 @@ function groupSiblings ({ vertices, families, siblingPairs }) {
     }
     for (const sibling of siblings.filter(({ parentFamilies }) => parentFamilies.length === 0)) {
       addChild(family, sibling)
-      family.hiddenChildren.add(sibling)
+      family.hiddenChildren.push(sibling)
     }
   }
 }
