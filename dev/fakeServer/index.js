@@ -17,7 +17,9 @@ export function createFakeServer () {
     filesById: new Map(),
     /** The next responses of `POST /faces/detect`. */
     detectionResults: [],
-    /** Each entry is `{ collectionId, userId, role, state }`. */
+    collectionsById: new Map(),
+    removals: [],
+    /** Each entry is a StoredMembership with its `collectionId`. */
     memberships: []
   }
   const realtime = createFakeRealtime(state)

@@ -6,6 +6,13 @@ export const MARKER_DATES = ['1873-04-19', '1941-11-27']
 
 /** Each feature has one function that writes the markers into every field that it stores. */
 export const MARKER_WRITERS = [
+  async function writeSharing ({ collections, memories, threads }) {
+    const collectionId = await collections.createCollection({ name: MARKER_TEXT })
+    await collections.updateDetails(collectionId, { name: `${MARKER_TEXT} renamed` })
+    await collections.addMemories(collectionId, [await memories.saveMemory({ title: MARKER_TEXT, date: MARKER_DATES[0] })])
+    const post = await threads.getPost(await threads.createPost(collectionId, { body: MARKER_TEXT }))
+    await threads.addComment(post, { body: MARKER_TEXT })
+  },
   async function writeMedia (library) {
     const memory = await savePhotoMemory(library, { caption: MARKER_TEXT })
     const recording = await library.media.createDraft(await createAsset(library, MARKER_TEXT, { kind: 'audio', mimeType: 'audio/mp4' }))

@@ -3,6 +3,8 @@ const MIN_SECRET_LENGTH = 32
 const HOUR_SECONDS = 3600
 
 const RATE_LIMITS = {
+  collectionsPerUser: { maxCount: 100, windowSeconds: HOUR_SECONDS },
+  invitationsPerUser: { maxCount: 200, windowSeconds: 24 * HOUR_SECONDS },
   codeRequestsPerEmail: { maxCount: 6, windowSeconds: HOUR_SECONDS },
   codeRequestsPerIp: { maxCount: 30, windowSeconds: HOUR_SECONDS },
   imagesPerUser: { maxCount: 2000, windowSeconds: HOUR_SECONDS },

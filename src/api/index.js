@@ -2,6 +2,7 @@ import { io } from 'socket.io-client'
 import { createAccountApi } from './accountApi.js'
 import { createBillingApi } from './billingApi.js'
 import { createFacesApi } from './facesApi.js'
+import { createCollectionsApi } from './collectionsApi.js'
 import { createHttpClient } from './httpClient.js'
 import { createMediaApi } from './mediaApi.js'
 import { createSyncApi } from './syncApi.js'
@@ -24,6 +25,7 @@ export function createApi ({ network, getToken }) {
     account: createAccountApi(http),
     billing: createBillingApi(http),
     faces: createFacesApi(http),
+    collections: createCollectionsApi(http),
     sync: createSyncApi(http),
     media: createMediaApi({ apiUrl, fileTransfer, getToken }),
 

@@ -56,3 +56,9 @@ export async function decryptVaultKey (crypto, { userId, passphrase, keys }) {
     throw new KinleafError('wrong_passphrase', `passphrase does not decrypt the vault key of userId ${userId}`, { cause })
   }
 }
+
+/** Returns the X25519 private key. It decrypts only beside the public key that it was made with. */
+export async function decryptPrivateKey (crypto, vaultKey, { id, keys }) {
+  const keyBytes = await decryptBytes(crypto, vaultKey, decodeBase64(keys.encryptedPrivateKey), ['privateKey', id, keys.publicKey])
+  return crypto.subtle.importKey('pkcs8', keyBytes, { name: 'X25519' }, false, ['deriveBits'])
+}

@@ -17,6 +17,12 @@ export function createKeyring ({ userId, vaultKey }) {
 
   return {
     getKey,
+
+    /** @param {CryptoKey[]} keys From `keyVersion` 1. */
+    setKeys (collectionId, keys) {
+      keysByScope.set(collectionId, new Map(keys.map((key, index) => [index + 1, key])))
+    },
+
     getCurrentKeyVersion: (collectionId) => Math.max(0, ...keysByScope.get(collectionId)?.keys() ?? []),
     getScopeName: (collectionId) => collectionId === null ? `vault:${userId}` : `collection:${collectionId}`
   }

@@ -11,6 +11,7 @@ const padNumber = (value, length) => String(value).padStart(length, '0')
 const escapeValue = (value) => value.replace(/[^a-z0-9]/g, (character) => `·${character.charCodeAt(0)}·`)
 
 export const getPersonFacet = (personId) => createFacet('p', escapeValue(personId))
+export const getCollectionFacet = (collectionId) => createFacet('c', escapeValue(collectionId))
 export const getTypeFacet = (type) => createFacet('k', escapeValue(type))
 export const getTagFacet = (tag) => createFacet('g', escapeValue(tag.toLowerCase()))
 export const getYearPrefixFacet = (digits) => createFacet('y', `${digits}*`)

@@ -25,3 +25,7 @@ export async function selectQuarantinedRecords (queryable) {
 export async function countQuarantinedRecords (queryable) {
   return (await queryable.get('SELECT count(*) AS count FROM quarantined_record')).count
 }
+
+export function releaseRecordsOfCollection (transaction, collectionId) {
+  return transaction.run("DELETE FROM quarantined_record WHERE server_record ->> 'collectionId' = ?", [collectionId])
+}

@@ -75,8 +75,24 @@ export async function selectCopies (queryable, logicalKeys) {
 }
 
 /** Returns the oldest rows that the server has not acknowledged. */
-export async function selectPendingRows (queryable, limit) {
-  return (await queryable.all('SELECT * FROM record WHERE is_pending = 1 ORDER BY updated_at, rowid LIMIT ?', [limit])).map(parseRow)
+export async function selectPendingRows (queryable, limit, excludedCollectionIds = []) {
+  const sqlRows = await queryable.all(
+    `SELECT * FROM record WHERE is_pending = 1 AND coalesce(collection_id, '') NOT IN ${ID_LIST_SQL} ORDER BY updated_at, rowid LIMIT ?`,
+    [JSON.stringify(excludedCollectionIds), limit]
+  )
+  return sqlRows.map(parseRow)
+}
+
+export async function selectRowsInCollection (queryable, collectionId) {
+  return (await queryable.all('SELECT * FROM record WHERE collection_id = ?', [collectionId])).map(parseRow)
+}
+
+/** @param {{ entity: string, id: string }[]} keys */
+export function deleteRows (transaction, keys) {
+  return transaction.run(
+    'DELETE FROM record WHERE (entity, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))',
+    [JSON.stringify(keys.map(({ entity, id }) => [entity, id]))]
+  )
 }
 
 export async function countPendingRows (queryable) {

@@ -2,7 +2,7 @@ import { createObservable } from '../domain/observable.js'
 import { insertOtherVersions } from './otherVersions.js'
 import { applyEdit, overwritesUnseenChange } from './recordEdits.js'
 import { countRecords, createRecord, listRecords, selectRecords } from './recordQueries.js'
-import { getRowKey, replaceRows, selectCopies } from './recordRows.js'
+import { deleteRows, getRowKey, replaceRows, selectCopies } from './recordRows.js'
 
 /**
  * @typedef {object} RecordChange
@@ -10,6 +10,7 @@ import { getRowKey, replaceRows, selectCopies } from './recordRows.js'
  * @property {string} id The logical id.
  * @property {import('./recordQueries.js').LibraryRecord | null} record null if no copy is left.
  * @property {import('./recordQueries.js').LibraryRecord | null} previousRecord
+ * @property {boolean} isLocalEdit Whether this device made the change.
  *
  * @typedef {object} Projection Derived tables that change in the same transaction as the records.
  * @property {string[]} entities
@@ -32,9 +33,9 @@ function replaceCopies (copies, changedRows) {
 
 /**
  * The only writer of the `record` table.
- * @param {{ database: import('./database.js').Database, userId: string, getCurrentTime: () => number, projections: Projection[] }} options
+ * @param {{ database: import('./database.js').Database, userId: string, getCurrentTime: () => number, getRole: (collectionId: string | null) => string | undefined, projections: Projection[] }} options
  */
-export function createRecordStore ({ database, userId, getCurrentTime, projections }) {
+export function createRecordStore ({ database, userId, getCurrentTime, getRole, projections }) {
   const lastChange = createObservable({ topics: [], isLocalEdit: false })
   const deletionRules = []
 
@@ -54,6 +55,7 @@ export function createRecordStore ({ database, userId, getCurrentTime, projectio
       copiesByKey.set(key, replaceCopies(copiesByKey.get(key), [row]))
     }
 
+    const locallyEditedKeys = new Set(rows.filter((row) => row.isPending).map((row) => getRowKey(getLogicalKey(row))))
     const rowsToWrite = []
     const changes = []
     for (const [key, copies] of copiesByKey) {
@@ -63,7 +65,8 @@ export function createRecordStore ({ database, userId, getCurrentTime, projectio
       changes.push({
         ...getLogicalKey(copies[0]),
         record: visibleRow ? createRecord(visibleRow) : null,
-        previousRecord: previousRow ? createRecord(previousRow) : null
+        previousRecord: previousRow ? createRecord(previousRow) : null,
+        isLocalEdit: locallyEditedKeys.has(key)
       })
     }
 
@@ -72,7 +75,7 @@ export function createRecordStore ({ database, userId, getCurrentTime, projectio
       const relevantChanges = changes.filter((change) => projection.entities.includes(change.entity))
       if (relevantChanges.length > 0) await projection.applyChanges(transaction, relevantChanges)
     }
-    transaction.afterCommit(() => notifyChange(rows.map((row) => row.entity), rows.some((row) => row.isPending)))
+    transaction.afterCommit(() => notifyChange(rows.map((row) => row.entity), locallyEditedKeys.size > 0))
   }
 
   async function addDependentEdits (transaction, edits) {
@@ -81,7 +84,8 @@ export function createRecordStore ({ database, userId, getCurrentTime, projectio
       const deletedIds = edits.filter((edit) => edit.isDeleted && edit.entity === entity).map((edit) => edit.id)
       if (deletedIds.length > 0) dependentEdits = dependentEdits.concat(await getDependentEdits(transaction, deletedIds))
     }
-    return dependentEdits.length === 0 ? edits : edits.concat(await addDependentEdits(transaction, dependentEdits))
+    if (dependentEdits.length === 0) return edits
+    return edits.concat(await addDependentEdits(transaction, dependentEdits.map((edit) => ({ ...edit, isOptional: true }))))
   }
 
   /** Applies `requestedEdits` inside a transaction that the caller holds. */
@@ -95,7 +99,7 @@ export function createRecordStore ({ database, userId, getCurrentTime, projectio
       const copies = copiesByKey.get(getRowKey(edit))
       const visibleRow = chooseVisibleRow(copies, userId)
       if (visibleRow && overwritesUnseenChange(visibleRow, edit)) overwrittenRows.push({ ...visibleRow, reason: 'conflict' })
-      const editedRows = applyEdit(edit, copies, { userId, now })
+      const editedRows = applyEdit(edit, copies, { userId, now, getRole })
       copiesByKey.set(getRowKey(edit), replaceCopies(copies, editedRows))
       changedRows.push(...editedRows)
     }
@@ -108,6 +112,12 @@ export function createRecordStore ({ database, userId, getCurrentTime, projectio
     writeEdits,
     notifyChange,
     subscribe: lastChange.subscribe,
+
+    /** Drops rows from this device without a deletion, so that they can arrive again. */
+    async eraseRows (transaction, rows) {
+      await writeRows(transaction, rows.map((row) => ({ ...row, fields: null, isPending: false })))
+      await deleteRows(transaction, rows)
+    },
 
     /** @returns {Promise<import('./recordQueries.js').LibraryRecord | null>} */
     get: async (entity, id) => (await selectRecords(database, entity, [id]))[0] ?? null,

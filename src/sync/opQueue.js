@@ -24,10 +24,10 @@ export function createOpQueue ({ adapters: { crypto, keyValueStore }, database, 
     return fields === null ? { ...op, op: 'delete' } : { ...op, op: 'upsert', ...await encryptRecord(crypto, keyring, row) }
   }
 
-  async function createBatch () {
+  async function createBatch (excludedCollectionIds) {
     const batch = []
     let characterCount = 0
-    for (const row of await selectPendingRows(database, MAX_BATCH_OP_COUNT)) {
+    for (const row of await selectPendingRows(database, MAX_BATCH_OP_COUNT, excludedCollectionIds)) {
       const queuedOp = { op: await createOp(row), attempts: 0 }
       characterCount += JSON.stringify(queuedOp).length
       if (characterCount > MAX_BATCH_CHARACTER_COUNT && batch.length > 0) break
@@ -41,11 +41,11 @@ export function createOpQueue ({ adapters: { crypto, keyValueStore }, database, 
   const writeBatch = (batch) => keyValueStore.setItem(OP_QUEUE_STORAGE_KEY, JSON.stringify(batch))
 
   return {
-    /** Returns the stored batch, or a new one from the pending rows. Empty if nothing is pending. */
-    async getOps () {
+    /** Returns the stored batch, or a new one from the pending rows. Empty if nothing is pending outside `excludedCollectionIds`. */
+    async getOps (excludedCollectionIds) {
       let batch = await readBatch()
       if (batch.length === 0) {
-        batch = await createBatch()
+        batch = await createBatch(excludedCollectionIds)
         if (batch.length > 0) await writeBatch(batch)
       }
       return batch.map((queuedOp) => queuedOp.op)

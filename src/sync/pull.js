@@ -3,7 +3,7 @@ import { selectQuarantinedRecords } from '../storage/quarantine.js'
 import { getRowKey, selectRows } from '../storage/recordRows.js'
 import { decryptServerRecord, isNewerThanRow, storeServerRecords } from './serverRecords.js'
 
-const getCursorName = (collectionId) => `cursor:${collectionId ?? 'vault'}`
+export const getCursorName = (collectionId) => `cursor:${collectionId ?? 'vault'}`
 
 /** Skips the echo of this device's own writes without decrypting it. */
 async function decryptNewRecords (context, serverRecords) {
@@ -13,7 +13,14 @@ async function decryptNewRecords (context, serverRecords) {
     .map((serverRecord) => decryptServerRecord(context, serverRecord)))
 }
 
-async function pullScope (context, { collectionId, version }, { signal, onProgress }) {
+/** Drops the records that moved out of the collection. The user's own arrive from their vault instead. */
+async function applyRemovals ({ records, userId }, transaction, collectionId, removals) {
+  const rows = [...(await selectRows(transaction, removals)).values()]
+  await records.eraseRows(transaction, rows.filter((row) => row.collectionId === collectionId && row.ownerId !== userId && !row.isPending))
+}
+
+/** Pulls one scope up to `version`. Calls `onProgress` with the count of new records in each page. */
+export async function pullScope (context, { collectionId, version }, { signal, onProgress }) {
   const { api, database } = context
   let cursor = await readDeviceState(database, getCursorName(collectionId)) ?? 0
   let hasMore = cursor < version
@@ -22,19 +29,13 @@ async function pullScope (context, { collectionId, version }, { signal, onProgre
     const decryptedRecords = await decryptNewRecords(context, page.records)
     await database.transaction(async (transaction) => {
       await storeServerRecords(context, transaction, decryptedRecords)
+      if (page.removals.length > 0) await applyRemovals(context, transaction, collectionId, page.removals)
       await writeDeviceState(transaction, getCursorName(collectionId), page.cursor)
     })
     cursor = page.cursor
     hasMore = page.hasMore
     await onProgress(decryptedRecords.length)
   }
-}
-
-/** Pulls each scope up to its latest version. Calls `onProgress` with the count of new records in each page. */
-export async function pullChanges (context, { signal, onProgress }) {
-  const { serverTime, scopes } = await context.api.sync.listScopes({ signal })
-  await context.clock.setServerTime(serverTime)
-  for (const scope of scopes) await pullScope(context, scope, { signal, onProgress })
 }
 
 /** Tries the quarantined records again. A new key or a new release may open them. */

@@ -28,32 +28,42 @@ function resolveRejected ({ op, current, error }, localRow) {
     acknowledgement: { ...op, version: null },
     otherVersion: !dequal(current?.fields, localRow.fields) && { ...localRow, reason },
     serverRecord: current,
-    removedRow: !current && { ...localRow, fields: null, isPending: false }
+    removedRow: !current && localRow
   }
 }
+
+const isKeyStale = (result) => result.error?.code === 'stale_key_version'
 
 /** Safe to repeat: the app can stop between this transaction and clearing the queue. */
 async function storeResults (context, transaction, results) {
   const localRows = await selectRows(transaction, results.map((result) => result.op))
   const resolutions = results.map((result) => {
     const localRow = localRows.get(getRowKey(result.op))
-    if (!localRow?.isPending) return {}
+    if (!localRow?.isPending || isKeyStale(result)) return {}
     return result.status === 'applied' ? resolveApplied(result, localRow) : resolveRejected(result, localRow)
   })
   const collectValues = (name) => resolutions.map((resolution) => resolution[name]).filter(Boolean)
   await acknowledgeRows(transaction, collectValues('acknowledgement'))
   await insertOtherVersions(transaction, collectValues('otherVersion'))
   await storeServerRecords(context, transaction, collectValues('serverRecord'))
-  await context.records.writeRows(transaction, collectValues('removedRow'))
+  await context.records.eraseRows(transaction, collectValues('removedRow'))
 }
 
-/** Pushes batches until no row is pending. Calls `onProgress` after each. */
+/**
+ * Pushes batches until no row is pending, and calls `onProgress` after each.
+ * Rows of a collection whose key has changed stay pending, to be encrypted again once the new key is here.
+ */
 export async function pushChanges (context, { queue, signal, onProgress }) {
-  for (let ops = await queue.getOps(); ops.length > 0; ops = await queue.getOps()) {
+  const { directory, keyring } = context
+  const excludedCollectionIds = directory.getState().collections
+    .filter(({ id, keyVersion }) => !directory.isOpen(id) || keyring.getCurrentKeyVersion(id) < keyVersion)
+    .map(({ id }) => id)
+  for (let ops = await queue.getOps(excludedCollectionIds); ops.length > 0; ops = await queue.getOps(excludedCollectionIds)) {
     const response = await context.api.sync.pushOps(ops, { signal })
     const results = await Promise.all(ops.map((op, index) => decryptResult(context, op, response.results[index])))
     await context.database.transaction((transaction) => storeResults(context, transaction, results))
     await queue.clearOps()
+    excludedCollectionIds.push(...results.filter(isKeyStale).map((result) => result.op.collectionId))
     await onProgress()
   }
 }

@@ -1,5 +1,7 @@
 import { decryptRecord } from '../crypto/recordEnvelope.js'
 import { ENTITIES } from '../domain/entities/index.js'
+import { KinleafError } from '../domain/errors.js'
+import { AUTHORED_ENTITIES, SHAREABLE_ENTITIES } from '../domain/sharing/permissions.js'
 import { quarantineRecords, releaseRecords } from '../storage/quarantine.js'
 import { getRowKey, selectRows } from '../storage/recordRows.js'
 
@@ -12,7 +14,12 @@ import { getRowKey, selectRows } from '../storage/recordRows.js'
 
 /** @returns {Promise<DecryptedRecord>} */
 export async function decryptServerRecord ({ adapters, keyring }, serverRecord) {
-  if (serverRecord.deletedAt !== null && Object.hasOwn(ENTITIES, serverRecord.entity)) return { serverRecord, fields: null }
+  const { entity, collectionId } = serverRecord
+  // A member who holds a collection's key must not be able to write this user's settings, pinned keys or notes.
+  if (collectionId !== null && !SHAREABLE_ENTITIES.includes(entity) && !AUTHORED_ENTITIES.includes(entity)) {
+    return { serverRecord, error: new KinleafError('vault_only', `entity ${entity} is not accepted from collectionId ${collectionId}`) }
+  }
+  if (serverRecord.deletedAt !== null && Object.hasOwn(ENTITIES, entity)) return { serverRecord, fields: null }
   try {
     return { serverRecord, fields: await decryptRecord(adapters.crypto, keyring, serverRecord) }
   } catch (error) {
@@ -27,7 +34,8 @@ export async function decryptServerRecord ({ adapters, keyring }, serverRecord) 
  */
 export function convertToRow ({ serverRecord, fields }, localRow) {
   const { entity, id, ownerId, collectionId, updatedAt, version } = serverRecord
-  const logicalId = localRow?.logicalId ?? fields?.sourceRecordId ?? id
+  const isCopy = SHAREABLE_ENTITIES.includes(entity) && typeof fields?.sourceRecordId === 'string'
+  const logicalId = localRow?.logicalId ?? (isCopy ? fields.sourceRecordId : id)
   return { entity, id, logicalId, ownerId, collectionId, updatedAt, version, isPending: false, fields }
 }
 

@@ -6,7 +6,7 @@ import { countQuarantinedRecords } from '../storage/quarantine.js'
 import { countPendingRows } from '../storage/recordRows.js'
 import { MAX_ATTEMPT_COUNT, getBackoffDelayMs } from './backoff.js'
 import { createOpQueue } from './opQueue.js'
-import { pullChanges, retryQuarantinedRecords } from './pull.js'
+import { pullScope, retryQuarantinedRecords } from './pull.js'
 import { pushChanges } from './push.js'
 
 /**
@@ -23,7 +23,7 @@ import { pushChanges } from './push.js'
 
 /** Decides when to push and pull, and reports the state. One cycle runs at a time. */
 export async function createSyncEngine (context) {
-  const { adapters, database, records, socket } = context
+  const { adapters, api, clock, collectionSync, database, directory, records, socket } = context
   const queue = createOpQueue(context)
   const enqueue = pLimit(1)
   const abortController = new AbortController()
@@ -60,9 +60,21 @@ export async function createSyncEngine (context) {
 
   async function runCycle () {
     const { signal } = abortController
-    await pushChanges(context, { queue, signal, onProgress: refreshCounts })
-    await pullChanges(context, { signal, onProgress: (count) => updateState({ receivedCount: getState().receivedCount + count }) })
+    const pushPendingRows = () => pushChanges(context, { queue, signal, onProgress: refreshCounts })
+    const pullOptions = { signal, onProgress: (count) => updateState({ receivedCount: getState().receivedCount + count }) }
+    await collectionSync.loadKeys()
+    await pushPendingRows()
+
+    const { serverTime, scopes: [vault, ...collectionScopes] } = await api.sync.listScopes({ signal })
+    await clock.setServerTime(serverTime)
+    await pullScope(context, vault, pullOptions)
+    await collectionSync.reconcileCollections({ signal })
+    for (const scope of collectionScopes.filter(({ collectionId }) => directory.isOpen(collectionId))) await pullScope(context, scope, pullOptions)
     await retryQuarantinedRecords(context)
+
+    await collectionSync.runShareIntents()
+    // New copies, new pins, and rows that waited for a new key.
+    await pushPendingRows()
     if (!getState().hasSynced) await writeDeviceState(database, 'hasSynced', true)
     attemptCount = 0
     updateState({ ...await readCounts(), phase: getState().isOnline ? 'idle' : 'offline', hasSynced: true, receivedCount: 0, error: null })

@@ -2,6 +2,7 @@ import { createAccountRoutes } from './account.js'
 import { createAuthRoutes } from './auth.js'
 import { createBillingRoutes } from './billing.js'
 import { createFaceRoutes } from './faces.js'
+import { createCollectionRoutes } from './collections.js'
 import { createMediaRoutes } from './media.js'
 import { createSyncRoutes } from './sync.js'
 
@@ -11,6 +12,7 @@ export const ROUTE_GROUPS = [
   createAuthRoutes,
   createBillingRoutes,
   createFaceRoutes,
+  createCollectionRoutes,
   createMediaRoutes,
   createSyncRoutes
 ]

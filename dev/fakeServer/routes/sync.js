@@ -1,6 +1,7 @@
 import { ApiError } from '../../../server/src/errors.js'
 import { MAX_BATCH_OP_COUNT, MAX_PAGE_RECORD_COUNT } from '../../../server/src/limits.js'
 import { isAuthorized } from '../../../server/src/sync/authorization.js'
+import { createChangePage } from '../../../server/src/sync/getChanges.js'
 import { resolveOps } from '../../../server/src/sync/resolveOps.js'
 import { getScopeId } from '../../../server/src/sync/scopes.js'
 import { createMediaFiles } from '../mediaFiles.js'
@@ -27,6 +28,7 @@ export function createSyncRoutes ({ state, realtime }) {
     const { results, changedRecords } = resolveOps({
       userId,
       roles: getRoles(userId),
+      keyVersions: new Map([...state.collectionsById].map(([id, { keyVersion }]) => [id, keyVersion])),
       versions: state.versionsByScopeId,
       records: state.recordsByKey,
       appliedResults: appliedResultsByUserId.get(userId),
@@ -52,8 +54,15 @@ export function createSyncRoutes ({ state, realtime }) {
     const changedRecords = [...state.recordsByKey.values()]
       .filter((record) => getScopeId(record) === (collectionId ?? userId) && record.version > since)
       .sort((first, second) => first.version - second.version)
-    const records = changedRecords.slice(0, limit)
-    return { records, cursor: records.at(-1)?.version ?? since, hasMore: changedRecords.length > limit }
+    const removals = state.removals.filter((removal) => removal.collectionId === collectionId && removal.version > since)
+    return createChangePage({
+      records: changedRecords.slice(0, limit),
+      hasMoreRecords: changedRecords.length > limit,
+      removals: removals.slice(0, limit).map(({ entity, id, version }) => ({ entity, id, version })),
+      since,
+      limit,
+      scopeVersion: state.versionsByScopeId.get(collectionId ?? userId)
+    })
   }
 
   return [

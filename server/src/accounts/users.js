@@ -22,6 +22,11 @@ async function queryUser (database, sql, values) {
 
 export const normalizeEmail = (email) => email.trim().toLowerCase()
 
+/** A route's `preValidation` hook. */
+export async function normalizeBodyEmail ({ body }) {
+  if (typeof body?.email === 'string') body.email = normalizeEmail(body.email)
+}
+
 export const getUser = (database, userId) => queryUser(database, 'SELECT * FROM app_user WHERE id = $1', [userId])
 
 /** Returns the user of a verified, normalised address. A new user gets a vault scope. */

@@ -1,12 +1,8 @@
-import { findOrCreateUser, normalizeEmail } from '../accounts/users.js'
+import { findOrCreateUser, normalizeBodyEmail } from '../accounts/users.js'
 import { CODE_LENGTH, consumeEmailCode, sendEmailCode } from '../auth/emailCodes.js'
 import { enforceRateLimit } from '../auth/rateLimit.js'
 import { createSession, deleteSession } from '../auth/sessions.js'
 import { defineObject, emailSchema, nameSchema, noContentSchema } from '../schemas/common.js'
-
-async function normalizeBodyEmail ({ body }) {
-  if (typeof body?.email === 'string') body.email = normalizeEmail(body.email)
-}
 
 export default async function authRoutes (fastify) {
   fastify.post('/auth/email/code', {

@@ -1,17 +1,23 @@
 import accountRoutes from './account.js'
 import authRoutes from './auth.js'
 import billingRoutes from './billing.js'
+import collectionRoutes from './collections.js'
 import faceRoutes from './faces.js'
 import healthRoutes from './health.js'
 import mediaRoutes from './media.js'
+import membershipRoutes from './memberships.js'
 import syncRoutes from './sync.js'
+import threadRoutes from './threads.js'
 
 export const ROUTE_GROUPS = [
   accountRoutes,
   authRoutes,
   billingRoutes,
+  collectionRoutes,
   faceRoutes,
   healthRoutes,
   mediaRoutes,
-  syncRoutes
+  membershipRoutes,
+  syncRoutes,
+  threadRoutes
 ]

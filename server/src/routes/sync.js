@@ -1,5 +1,6 @@
-import { MAX_BATCH_BYTE_COUNT, MAX_BATCH_OP_COUNT, MAX_PAGE_RECORD_COUNT } from '../limits.js'
-import { countSchema, defineObject, uuidSchema } from '../schemas/common.js'
+import { MAX_BATCH_BYTE_COUNT, MAX_BATCH_OP_COUNT } from '../limits.js'
+import { defineObject, uuidSchema } from '../schemas/common.js'
+import { changeQueryProperties } from '../schemas/sync.js'
 import { getChanges } from '../sync/getChanges.js'
 import { pushOps } from '../sync/pushOps.js'
 import { listScopes } from '../sync/scopes.js'
@@ -29,8 +30,7 @@ export default async function syncRoutes (fastify) {
       summary: 'Read the records of one scope that changed after a cursor',
       querystring: defineObject({}, {
         collectionId: { ...uuidSchema, description: 'Omitted for the vault' },
-        since: { ...countSchema, default: 0 },
-        limit: { type: 'integer', minimum: 1, maximum: MAX_PAGE_RECORD_COUNT, default: MAX_PAGE_RECORD_COUNT }
+        ...changeQueryProperties
       }),
       response: { 200: { $ref: 'ChangePage#' } }
     }

@@ -1,4 +1,5 @@
 import { ACCOUNT_SCHEMAS } from './account.js'
+import { COLLECTION_SCHEMAS } from './collections.js'
 import { COMMON_SCHEMAS } from './common.js'
 import { SYNC_SCHEMAS } from './sync.js'
 
@@ -6,5 +7,6 @@ import { SYNC_SCHEMAS } from './sync.js'
 export const SHARED_SCHEMAS = [
   ...COMMON_SCHEMAS,
   ...ACCOUNT_SCHEMAS,
+  ...COLLECTION_SCHEMAS,
   ...SYNC_SCHEMAS
 ]

@@ -1,9 +1,15 @@
+import { MAX_PAGE_RECORD_COUNT } from '../limits.js'
 import { allowNull, base64Schema, countSchema, defineObject, timeSchema, uuidSchema } from './common.js'
 
-const entitySchema = { type: 'string', pattern: '^[a-zA-Z]{1,40}$' }
-const keyVersionSchema = { type: 'integer', minimum: 1, maximum: 2 ** 31 - 1 }
+export const entitySchema = { type: 'string', pattern: '^[a-zA-Z]{1,40}$' }
+export const keyVersionSchema = { type: 'integer', minimum: 1, maximum: 2 ** 31 - 1 }
 const referencesSchema = { type: 'object', additionalProperties: true }
 const collectionIdSchema = { ...allowNull(uuidSchema), description: 'Null for the vault' }
+
+export const changeQueryProperties = {
+  since: { ...countSchema, default: 0 },
+  limit: { type: 'integer', minimum: 1, maximum: MAX_PAGE_RECORD_COUNT, default: MAX_PAGE_RECORD_COUNT }
+}
 
 const syncOpSchema = {
   ...defineObject({
@@ -52,6 +58,7 @@ const scopeListSchema = defineObject({
 
 const changePageSchema = defineObject({
   records: { type: 'array', items: { $ref: 'SyncRecord#' } },
+  removals: { type: 'array', items: defineObject({ entity: entitySchema, id: uuidSchema, version: countSchema }), description: 'Records that moved out of the scope' },
   cursor: countSchema,
   hasMore: { type: 'boolean' }
 })
@@ -59,7 +66,8 @@ const changePageSchema = defineObject({
 export const SYNC_SCHEMAS = [
   { $id: 'SyncOp', ...syncOpSchema },
   { $id: 'SyncRecord', ...syncRecordSchema },
-  { $id: 'SyncResponse', ...defineObject({ results: { type: 'array', items: opResultSchema } }) },
+  { $id: 'OpResult', ...opResultSchema },
+  { $id: 'SyncResponse', ...defineObject({ results: { type: 'array', items: { $ref: 'OpResult#' } } }) },
   { $id: 'ScopeList', ...scopeListSchema },
   { $id: 'ChangePage', ...changePageSchema }
 ]

@@ -3,7 +3,7 @@ import { ENTITIES } from './entities/index.js'
 import { insertAppliedResults, selectAppliedResults } from './opResults.js'
 import { getRecordKey, selectRecords, upsertRecords } from './records.js'
 import { isSuperseded, resolveOps } from './resolveOps.js'
-import { lockScopes, selectMemberIds, selectRoles, updateScopeVersions } from './scopes.js'
+import { lockScopes, selectKeyVersions, selectMemberIds, selectRoles, updateScopeVersions } from './scopes.js'
 import { validateOp } from './validateOp.js'
 
 const listDistinctCollectionIds = (items) => [...new Set(items.map((item) => item.collectionId))]
@@ -36,12 +36,14 @@ async function loadBatchState (client, userId, ops) {
   const scopeIds = listDistinctCollectionIds(ops).map((collectionId) => collectionId ?? userId)
   const versions = await lockScopes(client, userId, scopeIds)
   // Read after the lock, so that a member who was removed while this request waited is refused.
-  const roles = await selectRoles(client, userId, [...versions.keys()].filter((scopeId) => scopeId !== userId))
+  const collectionIds = [...versions.keys()].filter((scopeId) => scopeId !== userId)
+  const roles = await selectRoles(client, userId, collectionIds)
+  const keyVersions = await selectKeyVersions(client, collectionIds)
   const records = await selectRecords(client, ops)
   // An op that was applied before is now superseded, so no other op can be a repetition.
   const supersededOps = ops.filter((op) => isSuperseded(op, records.get(getRecordKey(op))))
   const appliedResults = await selectAppliedResults(client, userId, supersededOps.map((op) => op.opId))
-  return { userId, versions, roles, records, appliedResults, rules: await loadRules(client, userId, ops, [...records.values()]) }
+  return { userId, versions, roles, keyVersions, records, appliedResults, rules: await loadRules(client, userId, ops, [...records.values()]) }
 }
 
 /** Applies `ops` inside the caller's transaction. The number of statements does not depend on the number of ops. */

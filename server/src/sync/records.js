@@ -33,7 +33,7 @@ export async function selectRecords (database, targets) {
 }
 
 /** Returns the scope's records after version `since`: at most `limit`, ending with the one that reaches `maxByteCount`. */
-export async function selectChangedRecords (database, { scopeId, since, limit, maxByteCount }) {
+export async function selectChangedRecords (database, { scopeId, since, limit, entity = null, maxByteCount }) {
   // octet_length reads only a blob's header, so blobs beyond the page are not loaded.
   const { rows } = await database.query(`
     SELECT * FROM (
@@ -41,9 +41,11 @@ export async function selectChangedRecords (database, { scopeId, since, limit, m
         coalesce(sum(octet_length(enc_blob)) OVER (ORDER BY version ROWS UNBOUNDED PRECEDING), 0)
           - coalesce(octet_length(enc_blob), 0) AS preceding_byte_count,
         lead(version) OVER (ORDER BY version) IS NOT NULL AS has_next
-      FROM (SELECT ${RECORD_COLUMNS} FROM record WHERE scope_id = $1 AND version > $2 ORDER BY version LIMIT $3 + 1) AS candidate
+      FROM (
+        SELECT ${RECORD_COLUMNS} FROM record WHERE scope_id = $1 AND version > $2 AND ($5::text IS NULL OR entity = $5) ORDER BY version LIMIT $3 + 1
+      ) AS candidate
     ) AS measured
-    WHERE preceding_byte_count < $4 ORDER BY version LIMIT $3`, [scopeId, since, limit, maxByteCount])
+    WHERE preceding_byte_count < $4 ORDER BY version LIMIT $3`, [scopeId, since, limit, maxByteCount, entity])
   return { records: rows.map(convertToRecord), hasMore: rows.at(-1)?.has_next ?? false }
 }
 

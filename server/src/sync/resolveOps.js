@@ -1,4 +1,5 @@
 import { isAuthorized } from './authorization.js'
+import { ENTITIES } from './entities/index.js'
 import { getRecordKey } from './records.js'
 import { getScopeId } from './scopes.js'
 import { validateOp } from './validateOp.js'
@@ -8,6 +9,7 @@ import { validateOp } from './validateOp.js'
  * @typedef {object} BatchState
  * @property {string} userId
  * @property {Map<string | null, string>} roles By `collectionId`.
+ * @property {Map<string, number>} keyVersions The current one, by `collectionId`.
  * @property {Map<string, number>} versions By scope id.
  * @property {Map<string, object>} records SyncRecords by `getRecordKey`.
  * @property {import('./opResults.js').AppliedResults} appliedResults
@@ -28,8 +30,14 @@ function canRead ({ userId, roles }, { collectionId, ownerId }) {
 function checkAccess (state, op, storedRecord) {
   const { userId, roles } = state
   const isInOpScope = !storedRecord || (storedRecord.collectionId === op.collectionId && canRead(state, storedRecord))
-  if (isInOpScope && isAuthorized({ userId, role: roles.get(op.collectionId), action: op.op, record: storedRecord })) return
+  const { writePolicy } = ENTITIES[op.entity]
+  if (isInOpScope && isAuthorized({ userId, role: roles.get(op.collectionId), action: op.op, record: storedRecord, writePolicy })) return
   return { statusCode: 403, code: 'forbidden', message: `userId ${userId} may not ${op.op} ${op.entity} ${op.id} with collectionId ${op.collectionId}` }
+}
+
+function checkKeyVersion ({ keyVersions }, { op, collectionId, keyVersion }) {
+  if (op === 'delete' || collectionId === null || keyVersion === keyVersions.get(collectionId)) return
+  return { statusCode: 409, code: 'stale_key_version', message: `keyVersion ${keyVersion} is not current for collectionId ${collectionId}` }
 }
 
 function createRecord ({ userId, versions }, op, storedRecord) {
@@ -63,7 +71,7 @@ function resolveOp (state, op) {
   }
 
   const record = createRecord(state, op, storedRecord)
-  const ruleError = state.rules.get(op.entity)?.({ record, storedRecord })
+  const ruleError = checkKeyVersion(state, op) ?? state.rules.get(op.entity)?.({ record, storedRecord })
   if (ruleError) return refuseOp(ruleError)
   const replaced = storedRecord?.version === op.baseVersion ? undefined : storedRecord
   return { result: { status: 'applied', version: record.version, replaced }, record }

@@ -55,3 +55,10 @@ export async function selectMemberIds (database, collectionId) {
   const { rows } = await database.query('SELECT user_id FROM active_membership WHERE collection_id = $1', [collectionId])
   return rows.map((row) => row.user_id)
 }
+
+/** @returns {Promise<Map<string, number>>} The current `keyVersion` by `collectionId`. */
+export async function selectKeyVersions (database, collectionIds) {
+  if (collectionIds.length === 0) return new Map()
+  const { rows } = await database.query('SELECT id, key_version FROM collection WHERE id = ANY($1)', [collectionIds])
+  return new Map(rows.map((row) => [row.id, row.key_version]))
+}

@@ -10,9 +10,12 @@ const ajv = new Ajv({ allowUnionTypes: true })
  */
 export function validateOp ({ op, entity, collectionId, references, encBlob }) {
   if (!Object.hasOwn(ENTITIES, entity)) return { statusCode: 422, code: 'unknown_entity', message: `entity ${entity} is not defined` }
-  const { isVaultOnly, referencesSchema } = ENTITIES[entity]
+  const { isVaultOnly, writePolicy, referencesSchema } = ENTITIES[entity]
   if (isVaultOnly && collectionId !== null) {
     return { statusCode: 422, code: 'vault_only', message: `collectionId must be null for entity ${entity}` }
+  }
+  if (writePolicy === 'authored' && collectionId === null) {
+    return { statusCode: 422, code: 'collection_only', message: `collectionId must not be null for entity ${entity}` }
   }
   if (op === 'delete') return
   if (Buffer.byteLength(encBlob, 'base64') > MAX_BLOB_BYTE_COUNT) {

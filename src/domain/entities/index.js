@@ -6,6 +6,7 @@ import { person } from './person.js'
 import { personNote } from './personNote.js'
 import { relation } from './relation.js'
 import { setting } from './setting.js'
+import { comment, post, reaction } from './thread.js'
 import { tree } from './tree.js'
 import { treeNode } from './treeNode.js'
 
@@ -21,10 +22,13 @@ import { treeNode } from './treeNode.js'
 /** @type {Record<string, EntityDefinition>} */
 export const ENTITIES = {
   face,
+  comment,
   media,
   memory,
   person,
   personNote,
+  post,
+  reaction,
   relation,
   setting,
   tree,

@@ -29,6 +29,7 @@ export const media = {
     files: z.looseObject({ content: fileSchema, thumbnail: fileSchema.optional(), original: fileSchema.optional() }),
     memoryId: z.string().nullable().default(null),
     personId: z.string().nullable().default(null),
+    postId: z.string().nullable().default(null),
     position: z.number().default(0),
     caption: shortTextSchema.default(''),
     date: optionalDateSchema,
@@ -38,6 +39,6 @@ export const media = {
     quality: z.enum(['standard', 'high', 'original']).default('original')
   }),
   referenceFields: ['kind', 'fileIds'],
-  getParentId: (fields) => fields.memoryId ?? fields.personId,
+  getParentId: (fields) => fields.memoryId ?? fields.personId ?? fields.postId,
   getSortKey: (fields) => String(fields.position).padStart(13, '0')
 }

@@ -12,6 +12,8 @@ export const memory = {
     body: longTextSchema.default(''),
     date: optionalDateSchema,
     personIds: z.array(z.string()).default([]),
+    /** Set once the memory is shared, for members who cannot read its people. */
+    personNames: z.record(z.string(), shortTextSchema).optional(),
     createdAt: z.number().default(0)
   }),
   keepsOtherVersions: true,

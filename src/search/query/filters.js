@@ -1,10 +1,11 @@
-import { getPersonFacet, getTagFacet, getTypeFacet, getYearRangeFacets } from '../facets.js'
+import { getCollectionFacet, getPersonFacet, getTagFacet, getTypeFacet, getYearRangeFacets } from '../facets.js'
 import { matchAnyFacet } from './matchExpression.js'
 
 /**
  * @typedef {object} SearchFilters
  * @property {'person' | 'memory'} [kind] Lists only this kind. The other is still counted.
  * @property {string} [personId] Memories of this person.
+ * @property {string} [collectionId] People and memories shared there.
  * @property {string} [type] Memories of this type.
  * @property {string} [tag] People with this tag, and their memories.
  * @property {{ first: number, last: number }} [years] Memories of these years, and people who were born or died in them.
@@ -22,15 +23,17 @@ async function selectTaggedPersonIds (database, tag) {
  * @param {SearchFilters} filters
  * @returns {Promise<{ kind: 'person' | 'memory', filterExpressions: string[] }[]>} The kinds that can pass `filters`, in screen order.
  */
-export async function resolveFilters (database, { personId, type, tag, years }) {
+export async function resolveFilters (database, { personId, type, tag, years, collectionId }) {
   const yearFacets = years && getYearRangeFacets(years.first, years.last)
+  const collectionFacets = collectionId && [getCollectionFacet(collectionId)]
   const facetListsByKind = {
-    person: personId || type ? [[]] : [tag && [getTagFacet(tag)], yearFacets],
+    person: personId || type ? [[]] : [tag && [getTagFacet(tag)], yearFacets, collectionFacets],
     memory: [
       personId && [getPersonFacet(personId)],
       type && [getTypeFacet(type)],
       tag && (await selectTaggedPersonIds(database, tag)).map(getPersonFacet),
-      yearFacets
+      yearFacets,
+      collectionFacets
     ]
   }
   return Object.entries(facetListsByKind)

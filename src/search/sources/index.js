@@ -1,4 +1,5 @@
 import { captionSource } from './captionSource.js'
+import { createCollectionSource } from './collectionSource.js'
 import { personNoteSource } from './personNoteSource.js'
 
 /**
@@ -22,6 +23,8 @@ import { personNoteSource } from './personNoteSource.js'
  */
 export const SEARCH_SOURCES = [
   personNoteSource,
+  createCollectionSource('person'),
+  createCollectionSource('memory'),
   captionSource
 ]
 

@@ -4,6 +4,7 @@ import { localFilesProjection } from '../../storage/localFiles.js'
 import { memoryPeopleProjection } from '../../storage/memoryPeople.js'
 import { createFaceQueueService } from '../faces/faceQueueService.js'
 import { createFacesService } from '../faces/facesService.js'
+import { shareIntentProjection } from '../../storage/shareIntentProjection.js'
 import { createImageConsentService } from '../imageConsent/imageConsentService.js'
 import { createKinshipService } from '../kinship/kinshipService.js'
 import { createRelativesService } from '../kinship/relativesService.js'
@@ -16,7 +17,10 @@ import { createPeopleService } from '../people/peopleService.js'
 import { createPhotoImportService } from '../photoImport/photoImportService.js'
 import { createPlansService } from '../plans/plansService.js'
 import { createSearchService } from '../search/searchService.js'
-import { createSettingsService } from '../settings/settingsService.js'
+import { createAccessService } from '../sharing/accessService.js'
+import { createCollectionsService } from '../sharing/collectionsService.js'
+import { createMembersService } from '../sharing/membersService.js'
+import { createThreadsService } from '../sharing/threadsService.js'
 import { createTreesService } from '../trees/treesService.js'
 
 /** Run in order, in the transaction of each record change. */
@@ -24,12 +28,13 @@ export const PROJECTIONS = [
   memoryPeopleProjection,
   localFilesProjection,
   faceQueueProjection,
+  shareIntentProjection,
   searchProjection
 ]
 
 /** Each factory receives the library, with the services above it. A service with background work has `start()` and `stop()`. */
 export const SERVICE_FACTORIES = {
-  settings: createSettingsService,
+  access: createAccessService,
   plans: createPlansService,
   imageConsent: createImageConsentService,
   fileStore: createFileStore,
@@ -44,5 +49,8 @@ export const SERVICE_FACTORIES = {
   trees: createTreesService,
   search: createSearchService,
   relatives: createRelativesService,
+  collections: createCollectionsService,
+  members: createMembersService,
+  threads: createThreadsService,
   otherVersions: createOtherVersionsService
 }

@@ -1,19 +1,26 @@
 import { selectMemoryIdsOfPerson } from '../../storage/memoryPeople.js'
 
 /**
- * A Memory record, with its media and those of its people who exist.
- * @typedef {import('../../storage/recordQueries.js').LibraryRecord & { people: import('../people/peopleService.js').Person[], media: import('../media/mediaService.js').Media[] }} Memory
+ * A Memory record, with its media, its Access, and those of its people whom the user can read. `guestNames` names the others, in a memory that someone else shared.
+ * @typedef {import('../../storage/recordQueries.js').LibraryRecord & import('../sharing/accessService.js').Access & { guestNames: string[], people: import('../people/peopleService.js').Person[], media: import('../media/mediaService.js').Media[] }} Memory
  */
 
-export function createMemoriesService ({ database, records, people, media, clock, createId }) {
+/** Returns the `personNames` of a shared memory. A name that only another member can read stays as it was. */
+export function getPersonNames (personIds, people, previousNames = {}) {
+  const namesById = { ...previousNames, ...Object.fromEntries(people.map((person) => [person.id, person.name])) }
+  return Object.fromEntries(personIds.filter((id) => namesById[id]).map((id) => [id, namesById[id]]))
+}
+
+export function createMemoriesService ({ database, records, access, people, media, clock, userId, createId }) {
   /** @returns {Promise<Memory[]>} */
   async function createMemories (memoryRecords) {
     const personIds = [...new Set(memoryRecords.flatMap((record) => record.personIds))]
     const peopleById = new Map((await people.getPeople(personIds)).map((person) => [person.id, person]))
     const mediaByMemoryId = await media.groupMediaByParent(memoryRecords.map((record) => record.id))
-    return memoryRecords.map((record) => ({
+    return (await access.addAccess('memory', memoryRecords)).map((record) => ({
       ...record,
       people: record.personIds.map((id) => peopleById.get(id)).filter(Boolean),
+      guestNames: record.ownerId === userId ? [] : record.personIds.flatMap((id) => peopleById.has(id) ? [] : record.personNames?.[id] ?? []),
       media: mediaByMemoryId.get(record.id)
     }))
   }
@@ -39,6 +46,9 @@ export function createMemoriesService ({ database, records, people, media, clock
      */
     async saveMemory ({ media: mediaItems, ...values }, originalMemory) {
       const isUpdate = originalMemory && await records.get('memory', originalMemory.id)
+      if (originalMemory?.personNames && values.personIds) {
+        values.personNames = getPersonNames(values.personIds, await people.getPeople(values.personIds), originalMemory.personNames)
+      }
       const edit = isUpdate
         ? { id: originalMemory.id, fields: values, baseFields: originalMemory }
         : { id: createId(), fields: { ...values, createdAt: clock.getCurrentTime() } }

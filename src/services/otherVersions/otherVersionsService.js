@@ -1,12 +1,12 @@
+import { AUTHORED_ENTITIES } from '../../domain/sharing/permissions.js'
 import { deleteOtherVersion, selectOtherVersions } from '../../storage/otherVersions.js'
-import { selectRecords } from '../../storage/recordQueries.js'
 import { selectPendingRows } from '../../storage/recordRows.js'
 
 /** Offers back the edits that lost a conflict or were refused, and lists those still waiting for the server. */
-export function createOtherVersionsService ({ database, records, sync, createId }) {
-  async function removeOtherVersion (otherVersion, getEdits) {
+export function createOtherVersionsService ({ database, records, access, sync, createId }) {
+  async function removeOtherVersion (otherVersion, edits) {
     await database.transaction(async (transaction) => {
-      await records.writeEdits(transaction, await getEdits(transaction))
+      await records.writeEdits(transaction, edits)
       await deleteOtherVersion(transaction, otherVersion.id)
     })
     records.notifyChange([otherVersion.entity])
@@ -25,13 +25,17 @@ export function createOtherVersionsService ({ database, records, sync, createId 
       })))
     },
 
-    /** Makes `otherVersion` the current one. A deleted record comes back under a new id, because a deletion is final. */
-    restoreOtherVersion: (otherVersion) => removeOtherVersion(otherVersion, async (transaction) => {
+    /**
+     * Makes `otherVersion` the current one. If the record is deleted or the user may not edit it, the version becomes
+     * a new record in their vault; a post or a comment becomes a memory there.
+     */
+    async restoreOtherVersion (otherVersion) {
       const { entity, recordId, fields: { sourceRecordId, ...fields } } = otherVersion
-      const [currentRecord] = await selectRecords(transaction, entity, [recordId])
-      return [{ entity, id: currentRecord ? recordId : createId(), fields }]
-    }),
+      const [currentRecord] = await access.addAccess(entity, await records.getMany(entity, [recordId]))
+      const newRecord = AUTHORED_ENTITIES.includes(entity) ? { entity: 'memory', fields: { body: fields.body, createdAt: fields.createdAt } } : { entity, fields }
+      await removeOtherVersion(otherVersion, [currentRecord?.canEdit ? { entity, id: recordId, fields } : { ...newRecord, id: createId() }])
+    },
 
-    discardOtherVersion: (otherVersion) => removeOtherVersion(otherVersion, () => [])
+    discardOtherVersion: (otherVersion) => removeOtherVersion(otherVersion, [])
   }
 }

@@ -6,7 +6,7 @@ import { selectRecentPersonIds } from '../../storage/memoryPeople.js'
 import { listRecords } from '../../storage/recordQueries.js'
 
 /**
- * A Person record, with the private fields of its PersonNote, its portrait, and who it is to the user.
+ * A Person record, with the private fields of its PersonNote, its portrait, its Access, and who it is to the user.
  * @typedef {import('../../storage/recordQueries.js').LibraryRecord & {
  *   isSelf: boolean, kinship: import('../../domain/kinship/findKinship.js').Kinship | null, portrait: import('../media/mediaService.js').Media | null
  * }} Person
@@ -26,7 +26,7 @@ function assertLifeDatesValid (values) {
   if (fieldNames.length > 0) throw new KinleafError('invalid_fields', `person has invalid fields: ${fieldNames}`, { fieldErrors })
 }
 
-export function createPeopleService ({ database, records, settings, kinship, createId, deriveId }) {
+export function createPeopleService ({ database, records, access, settings, kinship, createId, deriveId }) {
   const getSelfPersonId = () => settings.getSetting('selfPersonId')
 
   // A PersonNote has a deterministic id, so it is cleared and never deleted.
@@ -44,7 +44,7 @@ export function createPeopleService ({ database, records, settings, kinship, cre
     const portraits = await records.getMany('media', personRecords.flatMap((record) => record.coverMediaId ?? []))
     const portraitsById = new Map(portraits.map((portrait) => [portrait.id, portrait]))
     const kinships = selfPersonId ? await kinship.getKinships(selfPersonId, personRecords.map((record) => record.id)) : []
-    return personRecords.map((record, index) => ({
+    return (await access.addAccess('person', personRecords)).map((record, index) => ({
       ...record,
       ...notesByPersonId.get(record.id) ?? EMPTY_PRIVATE_FIELDS,
       isSelf: record.id === selfPersonId,
@@ -58,7 +58,8 @@ export function createPeopleService ({ database, records, settings, kinship, cre
 
   /** Returns the edits that write `values` to the Person `id` and its PersonNote, to commit together with others. */
   async function createPersonEdits (id, values, originalPerson) {
-    const edits = [{ entity: 'person', id, fields: pickFields(values, PERSON_FIELD_NAMES), baseFields: originalPerson }]
+    // A viewer of a shared person can still keep private notes about them.
+    const edits = originalPerson?.canEdit === false ? [] : [{ entity: 'person', id, fields: pickFields(values, PERSON_FIELD_NAMES), baseFields: originalPerson }]
     const privateFields = pickFields(values, PRIVATE_FIELD_NAMES)
     // Only notes with content, now or before, need a record.
     const hasContent = (fields) => PRIVATE_FIELD_NAMES.some((name) => fields?.[name]?.length > 0)

@@ -5,7 +5,7 @@ import { createRecordStore } from '../recordStore.js'
 
 async function createStore ({ projections = [] } = {}) {
   const database = await openDatabase(await createNodeDatabase().open())
-  const records = createRecordStore({ database, userId: 'maja', getCurrentTime: () => 1000, projections })
+  const records = createRecordStore({ database, userId: 'maja', getCurrentTime: () => 1000, getRole: () => 'owner', projections })
   const storeRows = (rows) => database.transaction((transaction) => records.writeRows(transaction, rows))
   return { database, records, storeRows }
 }
@@ -13,7 +13,7 @@ async function createStore ({ projections = [] } = {}) {
 const createEdit = (fields, id = 'rosa') => ({ entity: 'person', id, fields })
 
 const createSyncedRow = ({ id, name, ownerId = 'nils', updatedAt = 1 }) =>
-  ({ entity: 'person', id, logicalId: 'rosa', ownerId, collectionId: null, updatedAt, version: 1, isPending: false, fields: { name } })
+  ({ entity: 'person', id, logicalId: 'rosa', ownerId, collectionId: 'family', updatedAt, version: 1, isPending: false, fields: { name } })
 
 test('writes nothing if one edit of a commit is invalid', async () => {
   const { records } = await createStore()

@@ -3,6 +3,7 @@ import { localFiles } from './localFiles.js'
 import { records } from './records.js'
 import { relationIndexes } from './relationIndexes.js'
 import { search } from './search.js'
+import { shareIntents } from './shareIntents.js'
 
 /** Applied in order, each once. A released migration never changes: append another. */
 export const MIGRATIONS = [
@@ -10,5 +11,6 @@ export const MIGRATIONS = [
   search,
   localFiles,
   faceQueue,
-  relationIndexes
+  relationIndexes,
+  shareIntents
 ]

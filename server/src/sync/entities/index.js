@@ -1,8 +1,11 @@
 import { face } from './face.js'
+import { comment } from './comment.js'
 import { media } from './media.js'
 import { memory } from './memory.js'
 import { person } from './person.js'
 import { personNote } from './personNote.js'
+import { post } from './post.js'
+import { reaction } from './reaction.js'
 import { relation } from './relation.js'
 import { setting } from './setting.js'
 import { tree } from './tree.js'
@@ -12,6 +15,8 @@ import { treeNode } from './treeNode.js'
  * @typedef {object} EntityDefinition
  * @property {object} referencesSchema The JSON schema of the cleartext `references`.
  * @property {boolean} [isVaultOnly] Whether a record is refused in a collection.
+ * @property {'authored' | 'structural'} [writePolicy] `authored`: any member writes their own, only in a collection, and its owner may delete any.
+ *   `structural`: an editor may also delete other people's.
  * @property {(context: { client: import('pg').PoolClient, userId: string, ops: object[], storedRecords: object[] }) => Promise<Rule>} [loadRule]
  *   Called once per batch with this entity's ops, inside the transaction and after the scopes are locked.
  *   `storedRecords` are this entity's records that the batch names, as they were before it.
@@ -35,10 +40,13 @@ import { treeNode } from './treeNode.js'
  */
 export const ENTITIES = {
   face,
+  comment,
   media,
   memory,
   person,
   personNote,
+  post,
+  reaction,
   relation,
   setting,
   tree,

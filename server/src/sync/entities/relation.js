@@ -10,6 +10,7 @@ export const relation = {
     fromPersonId: uuidSchema,
     toPersonId: uuidSchema
   }),
+  writePolicy: 'structural',
 
   async loadRule ({ client, userId, ops }) {
     return createRelationRule(await selectRelevantRelations(client, userId, ops.filter(({ op }) => op === 'upsert')))

@@ -2,5 +2,6 @@ import { defineObject, uuidSchema } from '../../schemas/common.js'
 
 /** @type {import('./index.js').EntityDefinition} */
 export const treeNode = {
-  referencesSchema: defineObject({ treeId: uuidSchema })
+  referencesSchema: defineObject({ treeId: uuidSchema }),
+  writePolicy: 'structural'
 }

@@ -1,5 +1,5 @@
 /** Settings that follow the user to each device. Each is its own vault record, so two devices can change different ones. */
-export function createSettingsService ({ records, deriveId }) {
+export function createSettingStore ({ records, deriveId }) {
   /** Returns the edit that sets `name`, to commit together with others. */
   async function createSettingEdit (name, value) {
     return { entity: 'setting', id: await deriveId('setting', name), fields: { name, value } }
