@@ -106,7 +106,7 @@ describe.each(CONTRACT_SERVERS)('%s', (serverName, startServer) => {
 
     test('an empty page keeps the cursor', async () => {
       await pushOp(createOp())
-      expect(await api.sync.getChanges({ since: 1 })).toEqual({ records: [], cursor: 1, hasMore: false })
+      expect(await api.sync.getChanges({ since: 1 })).toEqual({ records: [], removals: [], cursor: 1, hasMore: false })
     })
 
     test('a second device decrypts what the first wrote', async () => {
