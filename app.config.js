@@ -3,6 +3,7 @@ const PAPER_DARK = '#161311'
 const CORAL = '#BF4226'
 const APPLICATION_ID = 'app.kinleaf'
 const CAMERA_PURPOSE = 'Kinleaf uses the camera for the photos and videos you add to your memories.'
+const CONTACTS_PURPOSE = 'Kinleaf shows your contacts so that you can choose whose names, photos and birthdays to add.'
 const MICROPHONE_PURPOSE = 'Kinleaf uses the microphone to record voices and stories for your memories.'
 const PHOTOS_PURPOSE = 'Kinleaf opens only the photos and videos you choose, and encrypts them on this phone.'
 const SAVE_PHOTOS_PURPOSE = 'Kinleaf adds a copy to your photos when you ask it to.'
@@ -23,7 +24,7 @@ export default {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', monochromeImage: './assets/adaptive-icon.png', backgroundColor: CORAL },
     // A restored database would be unreadable anyway: its key never leaves the device.
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW']
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.WRITE_CONTACTS']
   },
   plugins: [
     'expo-router',
@@ -35,6 +36,7 @@ export default {
     ['expo-image-picker', { photosPermission: PHOTOS_PURPOSE, cameraPermission: CAMERA_PURPOSE, microphonePermission: MICROPHONE_PURPOSE }],
     ['expo-audio', { microphonePermission: MICROPHONE_PURPOSE, enableBackgroundPlayback: false }],
     ['expo-media-library', { photosPermission: PHOTOS_PURPOSE, savePhotosPermission: SAVE_PHOTOS_PURPOSE, granularPermissions: [] }],
+    ['expo-contacts', { contactsPermission: CONTACTS_PURPOSE }],
     'expo-video',
     ['expo-splash-screen', {
       image: './assets/splash-icon.png',

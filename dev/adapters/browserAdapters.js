@@ -1,8 +1,10 @@
 import { TextInput } from 'react-native'
 import packageJson from '../../package.json'
 import { createBrowserConnectivity } from './browserConnectivity.js'
+import { browserContacts } from './browserContacts.js'
 import { createBrowserCrypto } from './browserCrypto.js'
 import { createBrowserDatabase } from './browserDatabase.js'
+import { browserDocumentPicker } from './browserDocumentPicker.js'
 import { browserFileExport, browserFileTransfer, browserFiles } from './browserFiles.js'
 import { browserImages } from './browserImages.js'
 import { browserMediaPicker } from './browserMediaPicker.js'
@@ -17,8 +19,10 @@ export function createBrowserAdapters ({ apiUrl }) {
     app: { version: packageJson.version, deviceName: 'Browser preview' },
     audio: browserAudio,
     billing: createFakeBilling(createBrowserStore('billing')),
+    contacts: browserContacts,
     crypto: createBrowserCrypto(),
     database: createBrowserDatabase(),
+    documentPicker: browserDocumentPicker,
     fileExport: browserFileExport,
     files: browserFiles,
     images: browserImages,

@@ -4,8 +4,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createAppInfo } from './appInfo.js'
 import { audio } from './audio.js'
 import { createBilling } from './billing.js'
+import { contacts } from './contacts.js'
 import { crypto } from './crypto.js'
 import { database } from './database.js'
+import { documentPicker } from './documentPicker.js'
 import { fileExport } from './fileExport.js'
 import { files } from './files.js'
 import { fileTransfer } from './fileTransfer.js'
@@ -23,8 +25,10 @@ export function createDeviceAdapters () {
     audio,
     billing: createBilling(),
     components: { SheetTextInput: BottomSheetTextInput, VideoPlayer },
+    contacts,
     crypto,
     database,
+    documentPicker,
     fileExport,
     files,
     haptics,

@@ -2,6 +2,7 @@ import { ACCOUNT_MESSAGES } from './account.js'
 import { BILLING_MESSAGES } from './billing.js'
 import { GENERAL_MESSAGES } from './general.js'
 import { IMAGE_MESSAGES } from './images.js'
+import { IMPORT_MESSAGES } from './imports.js'
 import { MEDIA_MESSAGES } from './media.js'
 import { TREE_MESSAGES } from './trees.js'
 
@@ -13,6 +14,7 @@ const MESSAGES_BY_CODE = {
   ...TREE_MESSAGES,
   ...IMAGE_MESSAGES,
   ...MEDIA_MESSAGES,
+  ...IMPORT_MESSAGES,
   ...BILLING_MESSAGES,
   ...ACCOUNT_MESSAGES
 }

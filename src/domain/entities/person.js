@@ -20,7 +20,9 @@ export const person = {
     birthPlace: shortTextSchema.default(''),
     deathDate: optionalDateSchema,
     isDeceased: z.boolean().default(false),
-    coverMediaId: z.string().nullable().default(null)
+    coverMediaId: z.string().nullable().default(null),
+    /** Identifies the entry that an import created this person from. */
+    importKey: z.string().optional()
   }),
   keepsOtherVersions: true,
   getSortKey: (fields) => getNameSortKey(fields.name)

@@ -49,9 +49,9 @@ function groupFamilies (relations, peopleById) {
 
   const parentTypesByChildId = new Map()
   for (const relation of relations) {
-    const { type, fromPersonId, toPersonId, parentType } = relation
-    if (type === 'spouse') getFamily([fromPersonId, toPersonId]).marriage = relation
-    else if (type === 'sibling') getFamily([], `siblings:${fromPersonId},${toPersonId}`).children = [{ id: fromPersonId }, { id: toPersonId }]
+    const { kind, fromPersonId, toPersonId, parentType } = relation
+    if (kind === 'spouse') getFamily([fromPersonId, toPersonId]).marriage = relation
+    else if (kind === 'sibling') getFamily([], `siblings:${fromPersonId},${toPersonId}`).children = [{ id: fromPersonId }, { id: toPersonId }]
     else parentTypesByChildId.set(toPersonId, { ...parentTypesByChildId.get(toPersonId), [fromPersonId]: parentType ?? 'birth' })
   }
   for (const [id, parentTypes] of parentTypesByChildId) getFamily(Object.keys(parentTypes)).children.push({ id, parentTypes })
@@ -73,7 +73,7 @@ function formatFamily ({ partners, children, marriage }, pointersById) {
     ...children.flatMap(({ id, parentTypes }) => [`1 CHIL ${pointersById.get(id)}`, ...formatParentTypes(parentTypes)]),
     ...partners.length > 1 && !marriage ? ['1 _COUPLE N'] : [],
     ...formatEvent('MARR', marriage?.startDate),
-    ...formatEvent('DIV', marriage?.endDate)
+    ...marriage?.hasEnded && !marriage.endDate ? ['1 DIV Y'] : formatEvent('DIV', marriage?.endDate)
   ]
 }
 

@@ -1,6 +1,7 @@
 import { ErrorInvalidFileType, ErrorParse, ErrorUnsupportedCharset, parseGedcom } from 'read-gedcom'
 import { KinleafError } from '../errors.js'
 import { MAX_GEDCOM_BYTE_COUNT } from '../limits.js'
+import { convertUnicode } from './convertUnicode.js'
 import { repairLines } from './repairLines.js'
 
 const TRUNCATION_WARNING = { code: 'file_truncated', message: 'The file stops before its end, so people or links may be missing. Try exporting it again.' }
@@ -32,8 +33,9 @@ function parseBytes (bytes) {
  */
 export function parseRecords (bytes) {
   assertGedcomSizeAllowed(bytes.length)
-  const strictResult = parseBytes(bytes)
-  const repairedFile = strictResult.error && repairLines(bytes)
+  const convertedBytes = convertUnicode(bytes)
+  const strictResult = parseBytes(convertedBytes)
+  const repairedFile = strictResult.error && repairLines(convertedBytes)
   const { records, error } = repairedFile ? parseBytes(repairedFile.bytes) : strictResult
   if (error) throw strictResult.error
   return { records, warnings: repairedFile?.isTruncated ? [TRUNCATION_WARNING] : [] }

@@ -71,16 +71,15 @@ function readFamilyEvents (family, partners, context) {
     ...end.noteLines,
     ...marriage ? describeEvent(marriage, 'Married', context, { includeDate: !isCouple }) : [],
     ...laterMarriages.flatMap((event) => describeEvent(event, 'Married again', context)),
-    ...divorce && !end.date && getValue(divorce) !== 'N' ? [`Divorced: ${subject}`] : [],
     ...family.children.filter(({ tag }) => Object.hasOwn(LABELS_BY_TAG, tag)).flatMap((event) => describeEvent(event, LABELS_BY_TAG[event.tag], context)),
     ...readNotes(family, context)
   ]
   if (noteLines.length > 0) for (const { person } of partners) person.notes = appendNote(person.notes, noteLines.join('\n'))
-  return { startDate: start.date, endDate: end.date }
+  return { startDate: start.date, endDate: end.date, hasEnded: Boolean(divorce) && getValue(divorce) !== 'N' }
 }
 
 function readFamily (family, { partners, children }, context) {
-  const createRelation = (type, from, to, fields) => ({ type, fromPersonId: from.person.id, toPersonId: to.person.id, ...fields })
+  const createRelation = (kind, from, to, fields) => ({ kind, fromPersonId: from.person.id, toPersonId: to.person.id, ...fields })
   const dates = readFamilyEvents(family, partners, context)
   // Siblings whose parents are unknown have nobody else to connect them.
   if (partners.length === 0) return children.slice(1).map((child, index) => createRelation('sibling', children[index], child))

@@ -6,7 +6,7 @@ import { getLifeDateErrors } from '../personRules.js'
  * What a GEDCOM file, the contacts or a chart suggest. Nothing in it is saved yet.
  * @typedef {object} ImportDraft
  * @property {DraftPerson[]} people
- * @property {DraftRelation[]} relations
+ * @property {import('../trees/relationRules.js').Relation[]} relations Between the ids of `people`.
  * @property {ImportWarning[]} warnings
  *
  * @typedef {object} DraftPerson Also has the fields of a Person and a PersonNote.
@@ -14,11 +14,6 @@ import { getLifeDateErrors } from '../personRules.js'
  * @property {string} importKey Equal whenever the same source is imported again.
  * @property {string} [photoUri]
  * @property {{ x: number, y: number, w: number, h: number }} [box] Fractions of the chart's photo.
- *
- * @typedef {object} DraftRelation The fields of a Relation, with the ids of DraftPersons.
- * @property {'parent' | 'spouse' | 'sibling'} type
- * @property {string} fromPersonId The parent, in a `parent` relation.
- * @property {string} toPersonId
  *
  * @typedef {object} ImportWarning One entry of the import report.
  * @property {string} code

@@ -53,6 +53,7 @@ function EmptyHome ({ firstName }) {
             title='Add your first person'
             message='Start with someone you never want to forget a story about.'
             action={{ label: 'Add a person', onPress: () => router.push('/person/new') }}
+            secondaryAction={{ label: 'Import from contacts', onPress: () => router.push('/import?source=contacts') }}
           />
           )}
     </>

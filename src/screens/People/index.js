@@ -50,8 +50,15 @@ export default function People () {
     )
   }
 
+  const headerButtons = (
+    <>
+      <IconButton icon='download-outline' label='Import people' onPress={() => router.push('/import')} />
+      <IconButton icon='person-add-outline' label='New person' onPress={addPerson} />
+    </>
+  )
+
   return (
-    <Screen header={<Header title='People' leading='menu' trailing={<IconButton icon='person-add-outline' label='New person' onPress={addPerson} />} />}>
+    <Screen header={<Header title='People' leading='menu' trailing={headerButtons} />}>
       {!hasNoPeople && <PeopleSearchField value={queryText} onChange={setQueryText} />}
       <QueryBoundary query={query}>{renderPeople}</QueryBoundary>
     </Screen>

@@ -8,6 +8,7 @@ import { shareIntentProjection } from '../../storage/shareIntentProjection.js'
 import { createImageConsentService } from '../imageConsent/imageConsentService.js'
 import { createKinshipService } from '../kinship/kinshipService.js'
 import { createRelativesService } from '../kinship/relativesService.js'
+import { createImportsService } from '../imports/importsService.js'
 import { createFileStore } from '../media/fileStore.js'
 import { createMediaService } from '../media/mediaService.js'
 import { createUploadService } from '../media/uploadService.js'
@@ -52,5 +53,6 @@ export const SERVICE_FACTORIES = {
   collections: createCollectionsService,
   members: createMembersService,
   threads: createThreadsService,
+  imports: createImportsService,
   otherVersions: createOtherVersionsService
 }
