@@ -1,6 +1,7 @@
 import { io } from 'socket.io-client'
 import { createAccountApi } from './accountApi.js'
 import { createBillingApi } from './billingApi.js'
+import { createChartsApi } from './chartsApi.js'
 import { createFacesApi } from './facesApi.js'
 import { createCollectionsApi } from './collectionsApi.js'
 import { createHttpClient } from './httpClient.js'
@@ -24,6 +25,7 @@ export function createApi ({ network, getToken }) {
   return {
     account: createAccountApi(http),
     billing: createBillingApi(http),
+    charts: createChartsApi(http),
     faces: createFacesApi(http),
     collections: createCollectionsApi(http),
     sync: createSyncApi(http),

@@ -4,5 +4,6 @@
  * @type {Record<string, () => Promise<(imageBytes: Uint8Array) => Promise<unknown>>>}
  */
 export const IMAGE_TASKS = {
-  detectFaces: async () => (await import('../faces/detectFaces.js')).detectFaces
+  detectFaces: async () => (await import('../faces/detectFaces.js')).detectFaces,
+  readChart: async () => (await import('../charts/readChart.js')).readChart
 }

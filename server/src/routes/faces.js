@@ -1,10 +1,8 @@
 import { addImageRoute } from '../images/addImageRoute.js'
-import { defineObject } from '../schemas/common.js'
-
-const fractionSchema = { type: 'number', minimum: 0, maximum: 1 }
+import { boxSchema, defineObject, fractionSchema } from '../schemas/common.js'
 
 const detectedFaceSchema = defineObject({
-  box: { ...defineObject({ x: fractionSchema, y: fractionSchema, w: fractionSchema, h: fractionSchema }), description: 'Fractions of the upright image' },
+  box: boxSchema,
   embedding: { type: 'array', items: { type: 'number' }, description: 'A unit vector. Compare two by cosine similarity' },
   modelVersion: { type: 'string', description: 'Embeddings of different versions cannot be compared' },
   score: { ...fractionSchema, description: 'The confidence of the detector' }

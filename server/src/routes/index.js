@@ -2,6 +2,7 @@ import accountRoutes from './account.js'
 import authRoutes from './auth.js'
 import billingRoutes from './billing.js'
 import collectionRoutes from './collections.js'
+import chartRoutes from './charts.js'
 import faceRoutes from './faces.js'
 import healthRoutes from './health.js'
 import mediaRoutes from './media.js'
@@ -14,6 +15,7 @@ export const ROUTE_GROUPS = [
   authRoutes,
   billingRoutes,
   collectionRoutes,
+  chartRoutes,
   faceRoutes,
   healthRoutes,
   mediaRoutes,

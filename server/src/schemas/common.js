@@ -4,6 +4,7 @@ import { MAX_NAME_LENGTH } from '../limits.js'
 export const uuidSchema = { type: 'string', pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$' }
 export const base64Schema = { type: 'string', pattern: '^[A-Za-z0-9+/]{2,}={0,2}$' }
 export const countSchema = { type: 'integer', minimum: 0, maximum: Number.MAX_SAFE_INTEGER }
+export const fractionSchema = { type: 'number', minimum: 0, maximum: 1 }
 export const timeSchema = { ...countSchema, description: 'Milliseconds since 1970' }
 export const emailSchema = { type: 'string', format: 'email', maxLength: 254 }
 export const nameSchema = { type: 'string', minLength: 1, maxLength: MAX_NAME_LENGTH, pattern: '^\\P{Cc}*$' }
@@ -20,6 +21,8 @@ export function defineObject (requiredProperties, optionalProperties = {}) {
     additionalProperties: false
   }
 }
+
+export const boxSchema = { ...defineObject({ x: fractionSchema, y: fractionSchema, w: fractionSchema, h: fractionSchema }), description: 'Fractions of the upright image' }
 
 export const COMMON_SCHEMAS = [
   { $id: 'ErrorBody', ...defineObject({ code: { type: 'string' }, message: { type: 'string' } }) }

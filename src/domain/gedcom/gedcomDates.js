@@ -9,28 +9,36 @@ import { parseTypedDate } from '../dates/parseTypedDate.js'
  * @property {boolean} isSimplified True if `date` says less than the text did.
  */
 
+const HEBREW_YEAR_OFFSET = 3760
 const UNUSABLE_DATE = { date: null, isSimplified: true }
 const QUALIFIER_PATTERN = /^(ABT|ABOUT|EST|ESTIMATED|CAL|CALCULATED|CIRCA|CIR|BEF|BEFORE|TO|AFT|AFTER|FROM)(?![A-Z])\.? ?(.+)$/
 const QUALIFIERS_BY_KEYWORD = { BEF: 'before', BEFORE: 'before', TO: 'before', AFT: 'after', AFTER: 'after', FROM: 'after' }
 const KEYWORDS_BY_QUALIFIER = { about: 'ABT', before: 'BEF', after: 'AFT' }
-const RANGE_PATTERNS = [/^(?:BET|BETWEEN|BTW)\.? (.+?) ?(?: AND |&|-) ?(.+)$/, /^FROM (.+) TO (.+)$/, /^(\d{4}) ?[-–] ?(\d{4})$/]
+const RANGE_PATTERNS = [/^(?:BET|BETWEEN|BTW)\.? (.+?) ?(?: AND |&|-) ?(.+)$/, /^FROM (.+) TO (.+)$/, /^(\d{4}) ?[-–/] ?(\d{4})$/]
 const CALENDAR_PATTERN = /^(?:@#D([A-Z ]+)@|(GREGORIAN|JULIAN|HEBREW|FRENCH_R)) ?(.+)$/
 const DUAL_YEAR_PATTERN = /(^|[A-Z] )(\d{4})\/(\d{1,4})$/
 
-/** Converts a Hebrew or French Republican date. Without a day it spans two Gregorian months or years, so only an approximate year is kept. */
-function convertCalendarDate (calendar, text) {
-  const parsedDate = parseDate(`@#D${calendar}@ ${text}`)?.date
-  const instant = parsedDate && toJsDate(parsedDate)
-  if (!instant || Number.isNaN(instant.getTime())) return null
+/** Without a day, a French Republican date spans two Gregorian months or years, so only an approximate year is kept. */
+function convertFrenchDate (text) {
+  const frenchDate = parseDate(`@#DFRENCH R@ ${text}`)?.date
+  const instant = frenchDate && toJsDate(frenchDate)
+  if (!instant) return null
   const year = instant.getUTCFullYear()
-  return createCalendarDate(parsedDate.day ? { year, month: instant.getUTCMonth() + 1, day: instant.getUTCDate() } : { qualifier: 'about', year })
+  return createCalendarDate(frenchDate.day ? { year, month: instant.getUTCMonth() + 1, day: instant.getUTCDate() } : { qualifier: 'about', year })
+}
+
+/** Keeps the approximate year. The first three Hebrew months fall before January. */
+function convertHebrewDate (text) {
+  const hebrewDate = parseDate(`@#DHEBREW@ ${text}`)?.date
+  return hebrewDate ? createCalendarDate({ qualifier: 'about', year: hebrewDate.year.value - HEBREW_YEAR_OFFSET - Number(hebrewDate.month <= 3) }) : null
 }
 
 /** @returns {ParsedDate} */
 function parseSingleDate (text) {
   const [, escapedCalendar, namedCalendar, dateText = text] = CALENDAR_PATTERN.exec(text) ?? []
   const calendar = (escapedCalendar ?? namedCalendar)?.replace('_', ' ') ?? 'GREGORIAN'
-  if (calendar === 'HEBREW' || calendar === 'FRENCH R') return { date: convertCalendarDate(calendar, dateText), isSimplified: true }
+  if (calendar === 'HEBREW') return { date: convertHebrewDate(dateText), isSimplified: true }
+  if (calendar === 'FRENCH R') return { date: convertFrenchDate(dateText), isSimplified: true }
   if (calendar !== 'GREGORIAN' && calendar !== 'JULIAN') return UNUSABLE_DATE
 
   // In "11 FEB 1731/32" the second year counts from 1 January, as we do.

@@ -1,8 +1,10 @@
+import { encodeBase64 } from '../../crypto/encoding.js'
+import { getNameSortKey } from '../../domain/entities/person.js'
 import { KinleafError } from '../../domain/errors.js'
 import { exportGedcom } from '../../domain/gedcom/exportGedcom.js'
 import { importGedcom } from '../../domain/gedcom/importGedcom.js'
 import { assertGedcomSizeAllowed } from '../../domain/gedcom/parseRecords.js'
-import { getNameSortKey } from '../../domain/entities/person.js'
+import { importChart } from '../../domain/imports/importChart.js'
 import { importContacts } from '../../domain/imports/importContacts.js'
 import { matchPeople } from '../../domain/imports/matchPeople.js'
 import { createObservable } from '../../domain/observable.js'
@@ -15,12 +17,13 @@ import { saveImport } from './saveImport.js'
  * @property {() => Promise<unknown>} chooseMoreContacts Lets the user widen limited access.
  */
 
+const CHART_PHOTO_SIDE = 2400
 const MAX_FILE_NAME_LENGTH = 60
 
 const createFileName = (treeName) => `${getNameSortKey(treeName).match(/[a-z0-9]+/g)?.join('-').slice(0, MAX_FILE_NAME_LENGTH) ?? 'family-tree'}.ged`
 
 export function createImportsService (library) {
-  const { adapters, people, trees } = library
+  const { adapters, api, imageConsent, people, trees } = library
   /** `progress` is null unless an import is being saved. It outlives the screen that started it. */
   const job = createObservable({ progress: null })
   let abortController
@@ -57,7 +60,21 @@ export function createImportsService (library) {
 
     async readContacts () {
       const { contacts, isAccessLimited } = await adapters.contacts.listContacts()
-      return { ...await addMatches(importContacts(contacts)), isAccessLimited }
+      const draft = importContacts(contacts)
+      if (draft.people.length === 0 && !isAccessLimited) throw new KinleafError('contacts_empty', 'no contact has a name')
+      return { ...await addMatches(draft), isAccessLimited }
+    },
+
+    /** Has the server read a picked photo, and removes the picker's copy. The draft's `photo` stays in memory. */
+    async readChartPhoto (uri) {
+      try {
+        const jpegBytes = await imageConsent.createUploadBytes(uri, { maxSide: CHART_PHOTO_SIDE })
+        const chart = await api.charts.readChart(jpegBytes)
+        if (chart.people.length === 0) throw new KinleafError('chart_empty', 'the server found no names')
+        return { ...await addMatches(importChart(chart)), photo: { uri: `data:image/jpeg;base64,${encodeBase64(jpegBytes)}`, aspectRatio: chart.aspectRatio } }
+      } finally {
+        await adapters.files.removeFile(uri)
+      }
     },
 
     /** @param {import('./saveImport.js').ImportPlan} plan @returns {Promise<import('./saveImport.js').ImportResult>} */

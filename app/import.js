@@ -1,0 +1,3 @@
+import Import from '../src/screens/Import/index.js'
+
+export default Import
