@@ -19,7 +19,9 @@ async function openFile (text) {
 }
 
 async function openContacts (contacts) {
-  return renderScreen('/import?source=contacts', await createSignedInDevice({ adapters: { contacts } }))
+  const device = await renderScreen('/import', await createSignedInDevice({ adapters: { contacts } }))
+  await pressButton(/^Contacts/)
+  return device
 }
 
 test('saves nothing before the import is confirmed', async () => {
