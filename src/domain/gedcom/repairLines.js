@@ -3,7 +3,9 @@ const CARRIAGE_RETURN = 0x0D
 const SPACE = 0x20
 const MAX_PREFIX_BYTE_COUNT = 120
 const HEADER_PATTERN = /^(\xEF\xBB\xBF)?\s*0\s+HEAD\b/
-const PREFIX_PATTERN = /^\s*(\d{1,2})[ \t]+(?:(@[^@]+@)[ \t]+)?(_\w+|[A-Z][A-Z0-9_]+)(?: |$)/
+/** A space, or the bytes of a no-break space. */
+const DELIMITER = '(?: |\\xC2?\\xA0)'
+const PREFIX_PATTERN = new RegExp(`^${DELIMITER}*(\\d{1,2})${DELIMITER}+(?:(@[^@]+@)${DELIMITER}+)?(_\\w+|[A-Z][A-Z0-9_]+)(?:${DELIMITER}|$)`)
 
 // One character per byte. That is enough for a line's prefix, which is ASCII in every 8-bit encoding.
 const convertToText = (bytes) => String.fromCharCode(...bytes.subarray(0, MAX_PREFIX_BYTE_COUNT))

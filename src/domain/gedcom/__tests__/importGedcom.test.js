@@ -66,6 +66,10 @@ describe('encodings and syntax', () => {
     expect(importLines(FAMILY_LINES.map((line) => `\n  ${line}`))).toEqual(importLines(FAMILY_LINES))
   })
 
+  test('accepts no-break spaces between the parts of a line', () => {
+    expect(importPerson('1\u00A0NAME\u00A0Ida').name).toBe('Ida')
+  })
+
   test('accepts a raw line break in a note', () => {
     expect(importPerson('1 NOTE She had', '12 goats.', '1 SEX F')).toMatchObject({ notes: 'She had\n12 goats.', gender: 'female' })
   })
