@@ -1,12 +1,14 @@
 import { useRouter } from 'expo-router'
 import { useAction, useConfirm, useLibrary } from '../../hooks/index.js'
 import { showToast } from '../ui/index.js'
+import { useGedcomExport } from './useGedcomExport.js'
 
-/** Returns a function that lists the Rename and Delete entries of a tree's menu. */
+/** Returns a function that lists the Rename, Export and Delete entries of a tree's menu. */
 export function useTreeActions (onDeleted) {
   const router = useRouter()
   const { trees } = useLibrary()
   const confirm = useConfirm()
+  const exportGedcom = useGedcomExport()
 
   const deleteTree = useAction(async (tree) => {
     const isConfirmed = await confirm({
@@ -23,6 +25,7 @@ export function useTreeActions (onDeleted) {
 
   return (tree) => [
     { label: 'Rename', icon: 'create-outline', onPress: () => router.push(`/tree/${tree.id}/edit`) },
+    { label: 'Export as GEDCOM', icon: 'share-outline', onPress: () => exportGedcom(tree.id) },
     { label: 'Delete tree', icon: 'trash-outline', isDestructive: true, onPress: () => deleteTree.run(tree) }
   ]
 }

@@ -20,6 +20,7 @@ export default function Trees () {
         title='Plant your family tree'
         message='Start with yourself, then add parents, partners and children, one at a time.'
         action={{ label: 'Start a tree', onPress: createTree }}
+        secondaryAction={{ label: 'Import a tree', onPress: () => router.push('/import') }}
       />
     )
   }
