@@ -1,8 +1,8 @@
 import accountRoutes from './account.js'
 import authRoutes from './auth.js'
 import billingRoutes from './billing.js'
-import collectionRoutes from './collections.js'
 import chartRoutes from './charts.js'
+import collectionRoutes from './collections.js'
 import faceRoutes from './faces.js'
 import healthRoutes from './health.js'
 import mediaRoutes from './media.js'
@@ -14,8 +14,8 @@ export const ROUTE_GROUPS = [
   accountRoutes,
   authRoutes,
   billingRoutes,
-  collectionRoutes,
   chartRoutes,
+  collectionRoutes,
   faceRoutes,
   healthRoutes,
   mediaRoutes,

@@ -4,7 +4,7 @@ import Svg, { Line } from 'react-native-svg'
 import { Text, Touchable } from '../../../components/ui/index.js'
 import { useStyles, useTheme } from '../../../theme/index.js'
 
-const MIN_BOX_WIDTH = 72
+const MIN_BOX_WIDTH = 56
 const MAX_PHOTO_WIDTH = 2400
 
 /** Shows the suggested people and links over the photo. A crowded chart is enlarged until its names can be read, and scrolls sideways. */
@@ -23,7 +23,7 @@ export function ChartPreview ({ review: { draft, includedPeopleById, availableRe
 
   function renderLink ({ id, relation }) {
     const [from, to] = [relation.fromPersonId, relation.toPersonId].map(getCenter)
-    return <Line key={id} x1={from.x} y1={from.y} x2={to.x} y2={to.y} stroke={relation.kind === 'parent' ? colors.primary : colors.secondary} strokeWidth={2} strokeOpacity={0.7} />
+    return <Line key={id} x1={from.x} y1={from.y} x2={to.x} y2={to.y} stroke={relation.kind === 'parent' ? colors.primary : colors.secondary} strokeWidth={1.5} strokeOpacity={0.6} />
   }
 
   function renderPerson (person) {
@@ -54,6 +54,6 @@ export function ChartPreview ({ review: { draft, includedPeopleById, availableRe
 
 const createStyles = ({ colors, radii, spacing }) => ({
   frame: { borderRadius: radii.card, backgroundColor: colors.surfaceMuted },
-  box: { position: 'absolute', justifyContent: 'center', borderRadius: spacing.sm, borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.surface },
+  box: { position: 'absolute', justifyContent: 'center', borderRadius: spacing.xs, borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.surface },
   excludedBox: { borderColor: colors.connector, borderStyle: 'dashed', backgroundColor: colors.transparent }
 })

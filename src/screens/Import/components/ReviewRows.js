@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 import { Avatar, Icon, IconButton, ListRow, Text } from '../../../components/ui/index.js'
 import { formatDate, formatLifeYears } from '../../../domain/dates/formatDate.js'
-import { joinDetails } from '../../../domain/personText.js'
+import { capitalize, joinDetails } from '../../../domain/personText.js'
 import { useStyles } from '../../../theme/index.js'
 
 const PARENT_TEXTS = { birth: 'Parent', adoptive: 'Adoptive parent', step: 'Step-parent', foster: 'Foster parent' }
@@ -28,20 +28,22 @@ export function DraftPersonRow ({ person, onChange, onEdit }) {
   const details = joinDetails([formatLifeYears(person) || formatDate(person.birthDate), person.birthPlace || person.phone || person.email])
   const subtitle = person.match && person.isMatchAccepted
     ? <><Text variant='label' color='secondary'>Already in Kinleaf</Text>{details && ` · ${details}`}</>
-    : details
+    : capitalize(details)
   return <CheckRow person={person} subtitle={subtitle} isChecked={person.isIncluded} onChange={onChange} editLabel={`Correct ${person.name}`} onEdit={onEdit} />
 }
 
 export function DraftRelationRow ({ item: { relation, isIncluded }, peopleById, onChange, onEdit }) {
   const person = peopleById.get(relation.fromPersonId)
-  const otherName = peopleById.get(relation.toPersonId).name
+  const otherPerson = peopleById.get(relation.toPersonId)
+  const roleText = KIND_TEXTS[relation.kind] ?? PARENT_TEXTS[relation.parentType ?? 'birth']
   return (
     <CheckRow
       person={person}
-      subtitle={`${KIND_TEXTS[relation.kind] ?? PARENT_TEXTS[relation.parentType ?? 'birth']} of ${otherName}`}
+      title={<>{person.name} <Text variant='secondary'>{formatLifeYears(person)}</Text></>}
+      subtitle={joinDetails([`${roleText} of ${otherPerson.name}`, formatLifeYears(otherPerson)])}
       isChecked={isIncluded}
       onChange={onChange}
-      editLabel={`Change how ${person.name} is related to ${otherName}`}
+      editLabel={`Change how ${person.name} is related to ${otherPerson.name}`}
       onEdit={onEdit}
     />
   )
