@@ -1,0 +1,3 @@
+import FaceLibrary from '../../src/screens/FaceLibrary/index.js'
+
+export default FaceLibrary

@@ -1,0 +1,3 @@
+import FaceGroup from '../../../src/screens/FaceGroup/index.js'
+
+export default FaceGroup

@@ -1,0 +1,3 @@
+import PhotoImport from '../../src/screens/PhotoImport/index.js'
+
+export default PhotoImport

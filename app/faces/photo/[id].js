@@ -1,0 +1,3 @@
+import PhotoFaces from '../../../src/screens/PhotoFaces/index.js'
+
+export default PhotoFaces

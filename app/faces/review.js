@@ -1,0 +1,3 @@
+import FaceReview from '../../src/screens/FaceReview/index.js'
+
+export default FaceReview
