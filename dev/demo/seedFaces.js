@@ -6,7 +6,7 @@ import { drawScene } from './pictures/scenes.js'
 const WIDTH = 1200
 const HEIGHT = 800
 /** Where the face is in a portrait, as fractions of its side. */
-const PORTRAIT_BOX = { x: 0.34, y: 0.3, side: 0.42 }
+const PORTRAIT_BOX = { x: 0.3, y: 0.27, side: 0.5 }
 
 /** The people of `namedKeys` are confirmed. Those of `otherKeys` are suggested if they are confirmed elsewhere, and otherwise unnamed. */
 const GROUP_PHOTOS = [

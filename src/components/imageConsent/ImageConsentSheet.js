@@ -6,7 +6,7 @@ import { Button, IconDisc, Sheet, Text } from '../ui/index.js'
 
 const POINTS = [
   { icon: 'lock-open-outline', title: 'A decrypted copy is sent', text: 'To find faces in your photos or read a family chart, our server has to see the picture. It travels over a secure (TLS) connection.' },
-  { icon: 'trash-outline', title: 'Nothing is kept', text: 'The copy is gone as soon as it has been read. The names you add stay private to you.' },
+  { icon: 'trash-outline', title: 'Nothing is kept', text: 'The copy is gone as soon as it has been read. We never see the names you add.' },
   { icon: 'hand-left-outline', title: 'It’s your choice', text: 'Turn this off in Settings at any time. You can always tag faces and add people by hand.' }
 ]
 

@@ -2,5 +2,6 @@
 export const DRAWER_ENTRIES = [
   { routeName: '(tabs)', href: '/', label: 'Home', icon: 'home' },
   { routeName: 'memories', href: '/memories', label: 'Memories', icon: 'albums' },
+  { routeName: 'faces', href: '/faces', label: 'Faces', icon: 'happy' },
   { routeName: 'settings', href: '/settings', label: 'Settings', icon: 'settings' }
 ]

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router'
 import { useSyncState } from '../../hooks/useSyncState.js'
 import { useUploads } from '../../hooks/useUploads.js'
 import { useStyles } from '../../theme/index.js'
+import { useQueueNotice } from '../faces/useQueueNotice.js'
 import { Banner } from '../ui/Banner.js'
 import { getSyncNotice, getUploadNotice } from './syncMessages.js'
 import { useSyncRemedy } from './useSyncRemedy.js'
@@ -11,10 +12,11 @@ export function SyncBanner () {
   const styles = useStyles(createStyles)
   const router = useRouter()
   const uploads = useUploads()
-  const notice = getSyncNotice(useSyncState()) ?? getUploadNotice(uploads)
+  const queueNotice = useQueueNotice()
+  const notice = getSyncNotice(useSyncState()) ?? queueNotice ?? getUploadNotice(uploads)
   const action = useSyncRemedy(notice?.remedy)
   if (!notice) return null
-  return <Banner icon={notice.icon} tone={notice.tone} message={notice.message} action={action} onPress={() => router.push('/sync')} style={styles.banner} />
+  return <Banner icon={notice.icon} tone={notice.tone} message={notice.message} action={action} onPress={() => router.push(notice.href ?? '/sync')} style={styles.banner} />
 }
 
 const createStyles = ({ spacing }) => ({

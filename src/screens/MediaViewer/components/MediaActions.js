@@ -34,6 +34,7 @@ export function MediaActions ({ media, personId, onDeleted }) {
 
   const openMenu = () => openActionMenu({
     actions: [
+      media.kind === 'photo' && { label: 'Tag faces', icon: 'scan-outline', onPress: () => router.push(`/faces/photo/${media.id}`) },
       { label: 'Save to my photos', icon: 'download-outline', onPress: () => run(saveCopy) },
       personId && media.kind === 'photo' && { label: 'Use as portrait', icon: 'person-circle-outline', onPress: () => run(setAsPortrait) },
       personId && media.memoryId && { label: 'Open its memory', icon: 'sparkles-outline', onPress: () => router.replace(`/memory/${media.memoryId}`) },
