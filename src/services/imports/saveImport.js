@@ -77,7 +77,9 @@ export async function saveImport ({ records, people, trees, media, createId }, p
       const violation = !existingKeys.has(getRelationKey(relation)) && builder.addRelation(relation)
       if (violation) result.warnings.push(createRefusalWarning(draftRelation, violation, (id) => namesById.get(id)))
     }
-    return builder.getEdits()
+    // A source lists its main person first, so a new tree opens on them.
+    const rootEdit = { entity: 'tree', id: builder.treeId, fields: { rootPersonId: personIdsByDraftId.get(plan.people[0].id) } }
+    return plan.tree.id ? builder.getEdits() : [...builder.getEdits(), rootEdit]
   }
 
   async function saveTreeEdits (edits) {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { FAMILY_LINES, createGedcomText } from '../../../../dev/testing/gedcomFiles.js'
 import { createSignedInDevice, renderScreen } from '../../../../dev/testing/renderScreen.js'
 import { KinleafError } from '../../../domain/errors.js'
@@ -6,8 +6,12 @@ import { withOpenFile } from '../../../services/media/fileStore.js'
 
 const CONTACTS = [{ id: 'a', name: 'Astrid Holm' }, { id: 'b', name: 'Dentist' }]
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
 const listNames = async ({ library }) => (await library.people.listPeople()).map((person) => person.name)
+
+async function pressButton (name) {
+  const button = await screen.findByRole('button', { name })
+  await act(async () => fireEvent.press(button))
+}
 
 async function openFile (text) {
   const device = await createSignedInDevice({ adapters: { documentPicker: { pickDocument: async () => ({ uri, name: 'Ek family.ged' }) } } })

@@ -39,7 +39,8 @@ export function DraftRelationRow ({ item: { relation, isIncluded }, peopleById, 
   return (
     <CheckRow
       person={person}
-      title={<>{person.name} <Text variant='secondary'>{formatLifeYears(person)}</Text></>}
+      titleVariant='nameSmall'
+      title={<>{person.name} <Text variant='caption'>{formatLifeYears(person)}</Text></>}
       subtitle={joinDetails([`${roleText} of ${otherPerson.name}`, formatLifeYears(otherPerson)])}
       isChecked={isIncluded}
       onChange={onChange}

@@ -20,6 +20,12 @@ test('saves the people, their notes and their relations in a new tree', async ()
   expect(people).toContainEqual(expect.objectContaining({ notes: 'Kept bees.' }))
 })
 
+test('makes the first person the root of a new tree', async () => {
+  const library = await openLibrary()
+  const { rootPersonId } = await library.trees.getTree((await importLines(library, FAMILY_LINES)).treeId)
+  expect(await library.people.getPerson(rootPersonId)).toMatchObject({ name: 'Anders Ek', birthDate: 'about 1890' })
+})
+
 test('adds nothing when the same file is imported twice', async () => {
   const library = await openLibrary()
   const { treeId } = await importLines(library, FAMILY_LINES)
