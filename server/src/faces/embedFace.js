@@ -1,4 +1,4 @@
-import { tf } from './models.js'
+import { runModel, tf } from './models.js'
 import { createRegion, fitRegion, mapPoint, samplePatch } from './patches.js'
 
 const MESH_SIDE = 192
@@ -26,8 +26,7 @@ const CHIP_POINTS = LANDMARKS.map(({ chipPoint }) => chipPoint.map((value) => (v
 /** Returns the mesh's points as fractions of `region`, and the probability that a face is present. */
 function runMesh (mesh, image, region) {
   const pixels = samplePatch(image, region, { side: MESH_SIDE, maxValue: 1 })
-  const [values, [presence]] = tf.tidy(() =>
-    mesh.execute(tf.tensor4d(pixels, [1, MESH_SIDE, MESH_SIDE, 3]), ['output_mesh', 'output_faceflag']).map((tensor) => tensor.dataSync()))
+  const [values, [presence]] = runModel(mesh, pixels, MESH_SIDE, ['output_mesh', 'output_faceflag'])
   const points = Array.from({ length: MESH_POINT_COUNT }, (value, index) => [values[3 * index] / MESH_SIDE, values[3 * index + 1] / MESH_SIDE])
   return { points, presence }
 }

@@ -1,4 +1,4 @@
-import { tf } from './models.js'
+import { runModel } from './models.js'
 import { mapPoint, samplePatch } from './patches.js'
 
 /**
@@ -31,7 +31,7 @@ export function createTiles ({ width, height }, zoomLevels = ZOOM_LEVELS) {
 
 function detectInTile (detector, image, tile) {
   const pixels = samplePatch(image, tile, { side: INPUT_SIDE, minValue: -1, maxValue: 1 })
-  const values = tf.tidy(() => detector.execute(tf.tensor4d(pixels, [1, INPUT_SIDE, INPUT_SIDE, 3]), 'Identity').dataSync())
+  const [values] = runModel(detector, pixels, INPUT_SIDE, ['Identity'])
   const detections = []
   for (let anchorIndex = 0; anchorIndex < GRID_SIDE ** 2; anchorIndex++) {
     const offset = anchorIndex * VALUES_PER_ANCHOR

@@ -29,3 +29,12 @@ export function loadModels () {
   modelsPromise ??= readModels()
   return modelsPromise
 }
+
+/** Runs a graph model on one square RGB patch, and returns the values of each output in `outputNames`. */
+export function runModel (model, pixels, side, outputNames) {
+  // The values are read outside `tidy`, which would walk through each element of a returned array.
+  const outputs = tf.tidy(() => [model.execute(tf.tensor4d(pixels, [1, side, side, 3]), outputNames)].flat())
+  const values = outputs.map((tensor) => tensor.dataSync())
+  tf.dispose(outputs)
+  return values
+}
