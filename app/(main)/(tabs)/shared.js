@@ -1,0 +1,3 @@
+import Shared from '../../../src/screens/Shared/index.js'
+
+export default Shared

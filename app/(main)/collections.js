@@ -1,0 +1,3 @@
+import Collections from '../../src/screens/Collections/index.js'
+
+export default Collections

@@ -1,0 +1,3 @@
+import CollectionDetail from '../../../src/screens/CollectionDetail/index.js'
+
+export default CollectionDetail

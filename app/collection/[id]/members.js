@@ -1,0 +1,3 @@
+import Members from '../../../src/screens/Members/index.js'
+
+export default Members

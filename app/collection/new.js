@@ -1,0 +1,3 @@
+import CollectionEditor from '../../src/screens/CollectionEditor/index.js'
+
+export default CollectionEditor

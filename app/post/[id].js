@@ -1,0 +1,3 @@
+import Thread from '../../src/screens/Thread/index.js'
+
+export default Thread

@@ -1,0 +1,3 @@
+import PostEditor from '../../src/screens/PostEditor/index.js'
+
+export default PostEditor

@@ -1,0 +1,3 @@
+import ShareTree from '../../../src/screens/ShareTree/index.js'
+
+export default ShareTree
