@@ -20,6 +20,7 @@ export function createBrowserAdapters ({ apiUrl }) {
     audio: browserAudio,
     billing: createFakeBilling(createBrowserStore('billing')),
     contacts: browserContacts,
+    clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
     crypto: createBrowserCrypto(),
     database: createBrowserDatabase(),
     documentPicker: browserDocumentPicker,

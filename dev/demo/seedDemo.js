@@ -1,8 +1,8 @@
 import { createAccountService } from '../../src/services/account/accountService.js'
 import { createNodeAdapters } from '../adapters/nodeAdapters.js'
-import { DEMO_PEOPLE } from './people.js'
 import { seedFaces } from './seedFaces.js'
 import { seedFamily } from './seedFamily.js'
+import { seedSharing } from './seedSharing.js'
 import { seedTree } from './seedTree.js'
 import { seedMedia } from './seedMedia.js'
 
@@ -35,9 +35,8 @@ export async function seedDemo (server) {
   const family = await seedFamily(maja)
   await seedMedia(maja, family)
   await seedFaces(maja, family.personIdsByKey)
-  await seedTree(maja, family.personIdsByKey)
-  await nils.people.savePerson({ name: DEMO_PEOPLE.nils.name, birthDate: DEMO_PEOPLE.nils.birthDate, isSelf: true })
-  await rosa.people.savePerson({ name: DEMO_PEOPLE.rosa.name, birthDate: DEMO_PEOPLE.rosa.birthDate, isSelf: true })
+  const treeId = await seedTree(maja, family.personIdsByKey)
+  await seedSharing({ maja, nils, rosa }, { ...family, treeId })
 
   for (const library of [maja, nils, rosa]) {
     await library.sync.synchronize()

@@ -5,6 +5,7 @@ import { createAppInfo } from './appInfo.js'
 import { audio } from './audio.js'
 import { createBilling } from './billing.js'
 import { contacts } from './contacts.js'
+import { clipboard } from './clipboard.js'
 import { crypto } from './crypto.js'
 import { database } from './database.js'
 import { documentPicker } from './documentPicker.js'
@@ -24,6 +25,7 @@ export function createDeviceAdapters () {
     app: createAppInfo(),
     audio,
     billing: createBilling(),
+    clipboard,
     components: { SheetTextInput: BottomSheetTextInput, VideoPlayer },
     contacts,
     crypto,

@@ -18,9 +18,9 @@ export function formatPeopleNames (people) {
 }
 
 /** Returns the memory's title, or one made from its type and people: "Meal with Rosa". */
-export function getMemoryTitle ({ title, type, people }) {
+export function getMemoryTitle ({ title, type, people, guestNames = [] }) {
   if (title) return title
-  const otherPeople = people.filter((person) => !person.isSelf)
+  const otherPeople = [...people.filter((person) => !person.isSelf), ...guestNames.map((name) => ({ name }))]
   const typeLabel = MEMORY_TYPE_LABELS[type]
   return otherPeople.length > 0 ? `${typeLabel} with ${formatPeopleNames(otherPeople)}` : typeLabel
 }

@@ -2,6 +2,7 @@ import { getAge, getAnniversaryDate, getYear } from './dates/calendarDate.js'
 import { formatLifeYears } from './dates/formatDate.js'
 import { formatKinship } from './kinship/kinshipTerms.js'
 import { isPersonDeceased } from './personRules.js'
+import { getSharedFromText } from './sharing/sharingText.js'
 
 export const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1)
 
@@ -16,7 +17,7 @@ export function getRelationText (person) {
 
 /** Returns the line under a name in a list: "Neighbour · born 1950". */
 export function getPersonSubtitle (person) {
-  return capitalize(joinDetails([getRelationText(person), formatLifeYears(person)]))
+  return capitalize(joinDetails([getRelationText(person), formatLifeYears(person), getSharedFromText(person)]))
 }
 
 /** Returns "77 today" or "76 years old" for a living person with an exact birth date, otherwise their life years. */

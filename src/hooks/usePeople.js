@@ -22,14 +22,18 @@ export function useRecentPeople (limit) {
   return useLibraryQuery({ key: ['recentPeople', limit], topics: ['memory', ...PERSON_TOPICS], load: ({ people }) => people.listRecentPeople(limit) })
 }
 
+async function loadPeoplePage ({ collections, people, search }, { queryText, collectionId }, page) {
+  if (queryText) return search.searchPeople(queryText, { ...page, filters: { collectionId } })
+  if (!collectionId) return people.listPeople(page)
+  return people.getPeople((await collections.listIds(collectionId, 'person')).reverse().slice(page.offset, page.offset + page.limit))
+}
+
 /** Pages through everyone from A to Z or, given a `queryText`, through its matches in rank order. */
-export function usePeoplePages (queryText) {
+export function usePeoplePages (queryText, { collectionId } = {}) {
   return useLibraryPages({
-    key: ['peoplePages', queryText.trim()],
+    key: ['peoplePages', queryText.trim(), collectionId],
     topics: PERSON_TOPICS,
     keepPrevious: true,
-    load: async ({ people, search }, { offset, limit }) => queryText.trim()
-      ? (await search.searchPeople(queryText, { limit: offset + limit })).slice(offset)
-      : people.listPeople({ offset, limit })
+    load: (library, page) => loadPeoplePage(library, { queryText: queryText.trim(), collectionId }, page)
   })
 }

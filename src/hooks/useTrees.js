@@ -3,11 +3,11 @@ import { TREE_TOPICS } from './topics.js'
 import { useLibraryQuery } from './useLibraryQuery.js'
 
 export function useTrees () {
-  return useLibraryQuery({ key: ['trees'], topics: ['tree'], load: ({ trees }) => trees.listTrees() })
+  return useLibraryQuery({ key: ['trees'], topics: ['tree', 'collection'], load: ({ trees }) => trees.listTrees() })
 }
 
 export function useTree (id) {
-  return useLibraryQuery({ key: ['tree', id], topics: ['tree'], load: ({ trees }) => id && trees.getTree(id) })
+  return useLibraryQuery({ key: ['tree', id], topics: ['tree', 'collection'], load: ({ trees }) => id && trees.getTree(id) })
 }
 
 // A tree can be large, so a covered screen postpones reading it until it is shown again.

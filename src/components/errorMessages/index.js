@@ -4,6 +4,7 @@ import { GENERAL_MESSAGES } from './general.js'
 import { IMAGE_MESSAGES } from './images.js'
 import { IMPORT_MESSAGES } from './imports.js'
 import { MEDIA_MESSAGES } from './media.js'
+import { SHARING_MESSAGES } from './sharing.js'
 import { TREE_MESSAGES } from './trees.js'
 
 const FALLBACK_MESSAGE = 'Something went wrong. Please try again.'
@@ -14,6 +15,7 @@ const MESSAGES_BY_CODE = {
   ...TREE_MESSAGES,
   ...IMAGE_MESSAGES,
   ...MEDIA_MESSAGES,
+  ...SHARING_MESSAGES,
   ...IMPORT_MESSAGES,
   ...BILLING_MESSAGES,
   ...ACCOUNT_MESSAGES

@@ -4,6 +4,7 @@ import { getCoverMedia } from '../../domain/mediaRules.js'
 import { formatMediaCounts } from '../../domain/mediaText.js'
 import { MEMORY_TYPE_LABELS, getExcerpt, getMemoryTitle } from '../../domain/memoryText.js'
 import { joinDetails } from '../../domain/personText.js'
+import { getSharedFromText } from '../../domain/sharing/sharingText.js'
 import { useToday } from '../../hooks/index.js'
 import { useStyles } from '../../theme/index.js'
 import { MediaImage } from '../media/MediaImage.js'
@@ -22,7 +23,7 @@ export function MemoryCard ({ memory, onPress }) {
       <View style={styles.texts}>
         <Text variant='bodyStrong' numberOfLines={2}>{getMemoryTitle(memory)}</Text>
         {excerpt !== '' && <Text variant='secondary' numberOfLines={2}>{excerpt}</Text>}
-        <Text variant='caption'>{joinDetails([formatRecentDate(memory.date, today, { includeYear: false }), contentText])}</Text>
+        <Text variant='caption'>{joinDetails([formatRecentDate(memory.date, today, { includeYear: false }), contentText, getSharedFromText(memory)])}</Text>
       </View>
     </Card>
   )

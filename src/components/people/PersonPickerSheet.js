@@ -20,6 +20,7 @@ export const toggleId = (ids, id) => ids.includes(id) ? ids.filter((otherId) => 
  * @param {(person: import('../../services/people/peopleService.js').Person) => void} props.onSelect
  * @param {string[]} [props.selectedIds] Makes it a multiple choice, with check marks and a Done button.
  * @param {string[]} [props.excludedIds]
+ * @param {string} [props.collectionId] Offers only the people shared in this collection.
  * @param {boolean} [props.canAddPerson]
  * @param {(name: string) => void} [props.onAddName] Replaces saving a new person and selecting them.
  */
@@ -31,12 +32,12 @@ export function PersonPickerSheet ({ isOpen, title, ...props }) {
   )
 }
 
-function PersonPicker ({ onClose, onSelect, onAddName, selectedIds, excludedIds = [], canAddPerson = true }) {
+function PersonPicker ({ onClose, onSelect, onAddName, selectedIds, excludedIds = [], collectionId, canAddPerson = true }) {
   const { people } = useLibrary()
   const { spacing } = useTheme()
   const insets = useSafeAreaInsets()
   const [queryText, setQueryText] = useState('')
-  const query = usePeoplePages(queryText)
+  const query = usePeoplePages(queryText, { collectionId })
   const name = queryText.trim()
 
   const addPerson = useAction(async () => {

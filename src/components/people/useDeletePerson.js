@@ -8,7 +8,7 @@ export function useDeletePerson (onDeleted) {
   return useAction(async (person) => {
     const isConfirmed = await confirm({
       title: `Delete ${person.name}?`,
-      message: 'Their details and your notes about them are removed from all your devices. Memories they are in are kept.',
+      message: `Their details and your notes about them are removed from all your devices${person.collections.length > 0 ? ', and from the trees you share' : ''}. Memories they are in are kept.`,
       confirmLabel: 'Delete',
       isDestructive: true
     })

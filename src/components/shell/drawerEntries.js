@@ -3,5 +3,6 @@ export const DRAWER_ENTRIES = [
   { routeName: '(tabs)', href: '/', label: 'Home', icon: 'home' },
   { routeName: 'memories', href: '/memories', label: 'Memories', icon: 'albums' },
   { routeName: 'faces', href: '/faces', label: 'Faces', icon: 'happy' },
+  { routeName: 'collections', href: '/collections', label: 'Collections', icon: 'folder-open' },
   { routeName: 'settings', href: '/settings', label: 'Settings', icon: 'settings' }
 ]

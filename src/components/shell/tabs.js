@@ -2,5 +2,6 @@
 export const TABS = [
   { routeName: 'index', label: 'Home', icon: 'home' },
   { routeName: 'people', label: 'People', icon: 'people' },
-  { routeName: 'trees', label: 'Trees', icon: 'git-network' }
+  { routeName: 'trees', label: 'Trees', icon: 'git-network' },
+  { routeName: 'shared', label: 'Shared', icon: 'chatbubbles' }
 ]

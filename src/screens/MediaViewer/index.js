@@ -8,13 +8,14 @@ import { MediaPager } from './components/MediaPager.js'
 async function loadPictures ({ media, records }, { id, personId }) {
   if (personId) return media.listPicturesOfPerson(personId)
   const item = await records.get('media', id)
-  if (!item?.memoryId) return item ? [item] : []
-  return (await records.list('media', { parentIds: [item.memoryId] })).filter(({ kind }) => kind !== 'audio')
+  const parentId = item?.memoryId ?? item?.postId
+  if (!parentId) return item ? [item] : []
+  return (await records.list('media', { parentIds: [parentId] })).filter(({ kind }) => kind !== 'audio')
 }
 
 export default function MediaViewer () {
   const { id, personId } = useLocalSearchParams()
-  const query = useLibraryQuery({ key: ['viewerPictures', id, personId], topics: ['media'], load: (library) => loadPictures(library, { id, personId }) })
+  const query = useLibraryQuery({ key: ['viewerPictures', id, personId], topics: ['media', 'collection'], load: async (library) => library.access.addAccess('media', await loadPictures(library, { id, personId })) })
   if (query.data?.length > 0) return <MediaPager mediaItems={query.data} initialId={id} personId={personId} />
   return (
     <Screen header={<Header leading='close' />}>

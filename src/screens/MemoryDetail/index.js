@@ -6,7 +6,8 @@ import { Story } from '../../components/memories/Story.js'
 import { MissingRecord } from '../../components/MissingRecord.js'
 import { PersonChip } from '../../components/people/PersonChip.js'
 import { MatchScrollView } from '../../components/search/SearchMatch.js'
-import { Button, Header, IconButton, QueryBoundary, Screen, Text } from '../../components/ui/index.js'
+import { CollectionChips } from '../../components/sharing/CollectionChips.js'
+import { Button, Chip, Header, IconButton, QueryBoundary, Screen, Text } from '../../components/ui/index.js'
 import { formatDate } from '../../domain/dates/formatDate.js'
 import { MEMORY_TYPE_LABELS, getMemoryTitle } from '../../domain/memoryText.js'
 import { joinDetails } from '../../domain/personText.js'
@@ -20,7 +21,7 @@ export default function MemoryDetail () {
   const { id } = useLocalSearchParams()
   const query = useMemory(id)
   const editMemory = () => router.push(`/memory/${id}/edit`)
-  const buttons = query.data && (
+  const buttons = query.data?.canEdit && (
     <>
       <IconButton icon='create-outline' label='Edit memory' onPress={editMemory} />
       <MemoryMenuButton memory={query.data} />
@@ -47,10 +48,12 @@ function MemoryContent ({ memory, onEdit }) {
         <Text role='heading' variant='display'>{getMemoryTitle(memory)}</Text>
         <View style={styles.people}>
           {memory.people.map((person) => <PersonChip key={person.id} person={person} onPress={() => router.push(`/person/${person.id}`)} />)}
+          {memory.guestNames.map((name, index) => <Chip key={index} icon='person-outline' label={name} />)}
+          <CollectionChips collections={memory.collections} />
         </View>
       </View>
       {memory.media.filter((media) => media.kind === 'audio').map((media) => <AudioPlayer key={media.id} media={media} />)}
-      {memory.body.trim() ? <Story body={memory.body} /> : <Button variant='secondary' icon='create-outline' label='Write the story' onPress={onEdit} />}
+      {memory.body.trim() ? <Story body={memory.body} /> : memory.canEdit && <Button variant='secondary' icon='create-outline' label='Write the story' onPress={onEdit} />}
       {otherPictures.length > 0 && <MemoryGallery mediaItems={otherPictures} />}
     </View>
   )

@@ -28,9 +28,9 @@ export default function People () {
     title: person.name,
     actions: [
       { label: 'Add a memory', icon: 'sparkles-outline', onPress: () => router.push(`/memory/new?personId=${person.id}`) },
-      { label: 'Edit', icon: 'create-outline', onPress: () => router.push(`/person/${person.id}/edit`) },
-      { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: () => deletePerson.run(person) }
-    ]
+      person.canEdit && { label: 'Edit', icon: 'create-outline', onPress: () => router.push(`/person/${person.id}/edit`) },
+      person.canDelete && { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: () => deletePerson.run(person) }
+    ].filter(Boolean)
   })
 
   function renderPeople (people) {

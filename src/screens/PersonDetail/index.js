@@ -25,7 +25,7 @@ export default function PersonDetail () {
   const router = useRouter()
   const { id } = useLocalSearchParams()
   const query = usePerson(id)
-  const editButton = query.data && <IconButton icon='create-outline' label='Edit person' onPress={() => router.push(`/person/${id}/edit`)} />
+  const editButton = query.data?.canEdit && <IconButton icon='create-outline' label='Edit person' onPress={() => router.push(`/person/${id}/edit`)} />
   return (
     <Screen header={<Header trailing={editButton} />}>
       <QueryBoundary query={query} skeleton={<PersonSummarySkeleton />}>

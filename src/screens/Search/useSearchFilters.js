@@ -6,6 +6,7 @@ const FILTER_CREATORS = {
   years: (years) => ({ value: years, label: formatYearRange(years) }),
   personId: (person) => ({ value: person.id, label: formatPersonFilter(person) }),
   type: (type) => ({ value: type, label: TYPE_FILTER_LABELS[type] }),
+  collectionId: ({ id, details }) => ({ value: id, label: details.name }),
   tag: (tag) => ({ value: tag, label: tag })
 }
 

@@ -3,14 +3,15 @@ import { useState } from 'react'
 import { MissingRecord } from '../../components/MissingRecord.js'
 import { SharingExplainer } from '../../components/sharing/SharingExplainer.js'
 import { Button, FormScreen, Header, QueryBoundary, Screen, Text } from '../../components/ui/index.js'
-import { useAction, useLibrary, useLibraryQuery } from '../../hooks/index.js'
+import { useAction, useLibrary } from '../../hooks/index.js'
+import { useTree } from '../../hooks/useTrees.js'
 
 export default function ShareTree () {
   const router = useRouter()
   const { id } = useLocalSearchParams()
   const { collections } = useLibrary()
   const [isStarted, setIsStarted] = useState(false)
-  const query = useLibraryQuery({ key: ['treeToShare', id], topics: ['tree', 'collection'], load: ({ trees }) => trees.getTree(id) })
+  const query = useTree(id)
   const tree = query.data
 
   const shareTree = useAction(async () => {

@@ -8,7 +8,7 @@ import { TreeWorkspace } from './components/TreeWorkspace.js'
 export default function TreeCanvas () {
   const { id } = useLocalSearchParams()
   const query = useTreeGraph(id)
-  if (query.data) return <TreeWorkspace key={id} graph={query.data} canEdit />
+  if (query.data) return <TreeWorkspace key={id} graph={query.data} canEdit={query.data.tree.canEdit} />
   return (
     <Screen header={<Header />}>
       <QueryBoundary query={query} skeleton={<CanvasSkeleton />}>{() => <MissingRecord noun='tree' />}</QueryBoundary>

@@ -4,12 +4,13 @@ import { selectSharedCollectionIds } from '../../storage/shareIntents.js'
 
 /**
  * @typedef {object} Access
+ * @property {boolean} isOwn
  * @property {boolean} canEdit
  * @property {boolean} canDelete
  * @property {{ id: string, name: string }[]} collections Where the record is shared.
  */
 
-const PRIVATE_ACCESS = { canEdit: true, canDelete: true, collections: [] }
+const PRIVATE_ACCESS = { isOwn: true, canEdit: true, canDelete: true, collections: [] }
 
 export function createAccessService ({ database, directory, userId }) {
   return {
@@ -24,7 +25,13 @@ export function createAccessService ({ database, directory, userId }) {
       return records.map((record) => {
         const canWrite = (action) => listWritableCopies(copiesById.get(record.id), action, { userId, getRole: directory.getRole }).length > 0
         const collections = collectionIdsById.get(record.id).flatMap((id) => directory.getCollection(id) ?? [])
-        return { ...record, canEdit: canWrite('edit'), canDelete: canWrite('delete'), collections: collections.map(({ id, details }) => ({ id, name: details.name })) }
+        return {
+          ...record,
+          isOwn: record.ownerId === userId,
+          canEdit: canWrite('edit'),
+          canDelete: canWrite('delete'),
+          collections: collections.map(({ id, details }) => ({ id, name: details.name }))
+        }
       })
     }
   }

@@ -16,7 +16,7 @@ import { listMemberIds, selectTreeContent } from './treeQueries.js'
 const PREVIEW_PERSON_COUNT = 14
 
 export function createTreesService (library) {
-  const { database, records, people, createId } = library
+  const { database, records, access, people, createId } = library
   addTreeDeletionRules(records)
 
   /** @returns {Promise<TreeGraph | null>} */
@@ -26,7 +26,7 @@ export function createTreesService (library) {
     const members = await people.getPeople(listMemberIds(content))
     const memberIds = new Set(members.map((person) => person.id))
     return {
-      tree: content.tree,
+      tree: (await access.addAccess('tree', [content.tree]))[0],
       people: members,
       nodes: content.nodes.filter((node) => memberIds.has(node.personId)),
       relations: content.relations.filter((relation) => memberIds.has(relation.fromPersonId) && memberIds.has(relation.toPersonId))
@@ -45,10 +45,10 @@ export function createTreesService (library) {
     ...createTreeEditing(library),
     getTreeGraph,
     createBuilderForNewTree,
-    getTree: (id) => records.get('tree', id),
+    getTree: async (id) => (await access.addAccess('tree', await records.getMany('tree', [id])))[0] ?? null,
 
     /** Returns the trees from A to Z. */
-    listTrees: () => records.list('tree'),
+    listTrees: async () => access.addAccess('tree', await records.list('tree')),
 
     /** Returns the tree's `personCount`, and the `people` nearest to its root with their `relations`; null if it is missing. */
     async getTreePreview (treeId) {

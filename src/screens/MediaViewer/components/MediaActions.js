@@ -38,7 +38,7 @@ export function MediaActions ({ media, personId, onDeleted }) {
       { label: 'Save to my photos', icon: 'download-outline', onPress: () => run(saveCopy) },
       personId && media.kind === 'photo' && { label: 'Use as portrait', icon: 'person-circle-outline', onPress: () => run(setAsPortrait) },
       personId && media.memoryId && { label: 'Open its memory', icon: 'sparkles-outline', onPress: () => router.replace(`/memory/${media.memoryId}`) },
-      { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: () => run(deleteMedia) }
+      media.canDelete && { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: () => run(deleteMedia) }
     ].filter(Boolean)
   })
 

@@ -3,6 +3,7 @@ import { Linking, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDeletePerson } from '../../../components/people/useDeletePerson.js'
 import { MatchAnchor, MatchScrollView, MatchedText } from '../../../components/search/SearchMatch.js'
+import { CollectionChips } from '../../../components/sharing/CollectionChips.js'
 import { Button, Card, Chip, ListRow, SectionHeader, Text } from '../../../components/ui/index.js'
 import { formatDate } from '../../../domain/dates/formatDate.js'
 import { capitalize, joinDetails } from '../../../domain/personText.js'
@@ -45,8 +46,9 @@ export function AboutTab ({ person, header }) {
         <View style={styles.tags}>
           {person.tags.map((tag) => <MatchAnchor key={tag} text={tag}><Chip icon='pricetag-outline' label={<MatchedText text={tag} />} /></MatchAnchor>)}
         </View>
-        <Button variant='secondary' icon='create-outline' label='Add or change details' onPress={() => router.push(`/person/${person.id}/edit`)} />
-        <Button variant='destructiveText' label='Delete this person' onPress={() => deletePerson.run(person)} style={styles.deleteButton} />
+        <View style={styles.tags}><CollectionChips collections={person.collections} /></View>
+        <Button variant='secondary' icon='create-outline' label={person.canEdit ? 'Add or change details' : 'Your private notes'} onPress={() => router.push(`/person/${person.id}/edit`)} />
+        {person.canDelete && <Button variant='destructiveText' label='Delete this person' onPress={() => deletePerson.run(person)} style={styles.deleteButton} />}
       </View>
     </MatchScrollView>
   )

@@ -22,6 +22,7 @@ export function PortraitButton ({ person, size }) {
     ].filter(Boolean)
   })
 
+  if (!person.canEdit) return <View style={styles.frame}><PersonAvatar person={person} size={size} /></View>
   return (
     <Touchable aria-label={person.portrait ? 'Change portrait' : 'Add a portrait'} onPress={openPortraitMenu} style={styles.frame}>
       <PersonAvatar person={person} size={size} />

@@ -30,9 +30,15 @@ export function PersonForm ({ originalPerson, initialName }) {
       header={<Header leading='close' title={originalPerson ? 'Edit person' : 'New person'} />}
       footer={<Button label='Save' onPress={submit.run} isLoading={submit.isPending} />}
     >
-      <FormTextField control={control} name='name' label='Name' autoCapitalize='words' autoCorrect={false} autoFocus={!originalPerson} />
-      <FormTextField control={control} name='nickname' label='Nickname' autoCapitalize='words' autoCorrect={false} />
-      <LifeFields control={control} />
+      {originalPerson?.canEdit === false
+        ? <Card isPadded={false}><FormSwitchRow control={control} name='isSelf' label='This is me' hint={originalPerson.name} /></Card>
+        : (
+          <>
+            <FormTextField control={control} name='name' label='Name' autoCapitalize='words' autoCorrect={false} autoFocus={!originalPerson} />
+            <FormTextField control={control} name='nickname' label='Nickname' autoCapitalize='words' autoCorrect={false} />
+            <LifeFields control={control} />
+          </>
+          )}
       <PrivateFields control={control} />
     </FormScreen>
   )

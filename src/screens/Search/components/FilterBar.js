@@ -1,6 +1,7 @@
 import { memo, useState } from 'react'
 import { PersonPickerSheet } from '../../../components/people/PersonPickerSheet.js'
 import { Chip } from '../../../components/ui/index.js'
+import { useOpenCollections } from '../../../hooks/useCollections.js'
 import { useStyles } from '../../../theme/index.js'
 import { KIND_LABELS, TYPE_FILTER_LABELS } from '../filterLabels.js'
 import { useTags } from '../useSuggestions.js'
@@ -12,7 +13,8 @@ const FILTER_CHIPS = [
   { name: 'years', label: 'Year', icon: 'calendar-outline' },
   { name: 'personId', label: 'Person', icon: 'person-outline' },
   { name: 'type', label: 'Type', icon: 'shapes-outline' },
-  { name: 'tag', label: 'Tag', icon: 'pricetag-outline' }
+  { name: 'tag', label: 'Tag', icon: 'pricetag-outline' },
+  { name: 'collectionId', label: 'Collection', icon: 'folder-open-outline' }
 ]
 const TYPE_CHOICES = Object.entries(TYPE_FILTER_LABELS).map(([value, label]) => ({ value, label }))
 
@@ -20,6 +22,8 @@ const appendCount = (label, count) => count === undefined ? label : `${label} ${
 
 const UnsetFilterChips = memo(function UnsetFilterChips ({ filterState: { labels, setFilter } }) {
   const tags = useTags()
+  const collections = useOpenCollections()
+  const choiceCountsByName = { tag: tags.length, collectionId: collections.length }
   const [openFilterName, setOpenFilterName] = useState(null)
   const closeSheet = () => setOpenFilterName(null)
 
@@ -34,13 +38,14 @@ const UnsetFilterChips = memo(function UnsetFilterChips ({ filterState: { labels
 
   return (
     <>
-      {FILTER_CHIPS.filter(({ name }) => !labels[name] && (name !== 'tag' || tags.length > 0)).map(({ name, label, icon }) => (
+      {FILTER_CHIPS.filter(({ name }) => !labels[name] && choiceCountsByName[name] !== 0).map(({ name, label, icon }) => (
         <Chip key={name} label={label} icon={icon} aria-label={`Filter by ${label.toLowerCase()}`} onPress={() => setOpenFilterName(name)} />
       ))}
       <YearsSheet {...getSheetProps('years')} />
       <PersonPickerSheet title='Memories with' canAddPerson={false} {...getSheetProps('personId')} />
       <ChoiceSheet title='Type of memory' choices={TYPE_CHOICES} {...getSheetProps('type')} />
       <ChoiceSheet title='Tag' choices={tags.map((tag) => ({ value: tag, label: tag }))} {...getSheetProps('tag')} />
+      <ChoiceSheet title='Collection' choices={collections.map((collection) => ({ value: collection, label: collection.details.name }))} {...getSheetProps('collectionId')} />
     </>
   )
 })
