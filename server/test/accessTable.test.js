@@ -105,6 +105,7 @@ const ROUTES_WITHOUT_COLLECTION = [
   'detectFaces',
   'getHealth',
   'getUser',
+  'readChart',
   'receiveAppStoreNotification',
   'receiveGooglePlayNotification',
   'requestEmailCode',
