@@ -37,6 +37,7 @@ export default {
     ['expo-audio', { microphonePermission: MICROPHONE_PURPOSE, enableBackgroundPlayback: false }],
     ['expo-media-library', { photosPermission: PHOTOS_PURPOSE, savePhotosPermission: SAVE_PHOTOS_PURPOSE, granularPermissions: [] }],
     ['expo-contacts', { contactsPermission: CONTACTS_PURPOSE }],
+    ['expo-build-properties', { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } }],
     'expo-video',
     ['expo-splash-screen', {
       image: './assets/splash-icon.png',

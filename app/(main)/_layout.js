@@ -1,10 +1,12 @@
 import { Drawer } from 'expo-router/drawer'
 import { DrawerContent } from '../../src/components/shell/DrawerContent.js'
+import { useNotificationEvents } from '../../src/hooks/useNotificationEvents.js'
 import { useStyles, useTheme } from '../../src/theme/index.js'
 
 export default function MainLayout () {
   const { colors } = useTheme()
   const styles = useStyles(createStyles)
+  useNotificationEvents()
   return (
     <Drawer
       drawerContent={(props) => <DrawerContent {...props} />}

@@ -8,13 +8,16 @@ import { browserDocumentPicker } from './browserDocumentPicker.js'
 import { browserFileExport, browserFileTransfer, browserFiles } from './browserFiles.js'
 import { browserImages } from './browserImages.js'
 import { browserMediaPicker } from './browserMediaPicker.js'
+import { createBrowserNotifications } from './browserNotifications.js'
 import { BrowserVideoPlayer, browserAudio } from './browserPlayback.js'
 import { createBrowserStore } from './browserStore.js'
 import { createFakeBilling } from './fakeBilling.js'
 import { createFakeHaptics } from './fakeHaptics.js'
+import { createFakePush } from './fakePush.js'
 
 /** The adapters of the browser preview. What they store is not encrypted, so the preview is for invented data. */
 export function createBrowserAdapters ({ apiUrl }) {
+  const push = createFakePush()
   return {
     app: { version: packageJson.version, deviceName: 'Browser preview' },
     audio: browserAudio,
@@ -31,6 +34,8 @@ export function createBrowserAdapters ({ apiUrl }) {
     keyValueStore: createBrowserStore('keyValueStore'),
     mediaPicker: browserMediaPicker,
     network: { apiUrl, fileTransfer: browserFileTransfer, ...createBrowserConnectivity() },
+    notifications: createBrowserNotifications(push),
+    push,
     haptics: createFakeHaptics(),
     // BottomSheetTextInput throws on blur in a browser.
     components: { SheetTextInput: TextInput, VideoPlayer: BrowserVideoPlayer }

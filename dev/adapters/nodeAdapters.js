@@ -1,5 +1,7 @@
 import { createFakeBilling } from './fakeBilling.js'
 import { createFakeConnectivity } from './fakeConnectivity.js'
+import { createFakeNotifications } from './fakeNotifications.js'
+import { createFakePush } from './fakePush.js'
 import { createMemoryStore } from './memoryStore.js'
 import { createNodeCrypto } from './nodeCrypto.js'
 import { createNodeDatabase } from './nodeDatabase.js'
@@ -22,6 +24,8 @@ export function createNodeAdapters ({ network, scryptCost } = {}) {
     images: createNodeImages(files),
     keyStore: createMemoryStore(),
     keyValueStore: createMemoryStore(),
+    notifications: createFakeNotifications(),
+    push: createFakePush(),
     network: { ...createFakeConnectivity(), fileTransfer: createNodeFileTransfer(network?.axiosAdapter), ...network }
   }
 }

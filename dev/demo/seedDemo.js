@@ -6,6 +6,8 @@ import { seedSharing } from './seedSharing.js'
 import { seedTree } from './seedTree.js'
 import { seedMedia } from './seedMedia.js'
 
+const BACKDATE_MS = 2 * 86_400_000
+
 export const DEMO_PASSPHRASE = 'forty roses by the lake'
 
 /** The first account holds the family. */
@@ -24,6 +26,12 @@ async function createDemoAccount (server, { email, displayName }) {
   return account
 }
 
+/** Home skips the prompt on a day when a memory was added. */
+async function backdateMemories ({ records }) {
+  const memories = await records.list('memory')
+  await records.commit(memories.map(({ id, createdAt }) => ({ entity: 'memory', id, fields: { createdAt: createdAt - BACKDATE_MS } })))
+}
+
 /**
  * Creates the demo accounts through the app's own services, so their data is encrypted like anyone's.
  * @param {{ url: string, getLatestCode: (email: string) => string | Promise<string> }} server
@@ -36,6 +44,7 @@ export async function seedDemo (server) {
   await seedMedia(maja, family)
   await seedFaces(maja, family.personIdsByKey)
   const treeId = await seedTree(maja, family.personIdsByKey)
+  await backdateMemories(maja)
   await seedSharing({ maja, nils, rosa }, { ...family, treeId })
 
   for (const library of [maja, nils, rosa]) {

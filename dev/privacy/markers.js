@@ -13,6 +13,10 @@ export const MARKER_WRITERS = [
     const post = await threads.getPost(await threads.createPost(collectionId, { body: MARKER_TEXT }))
     await threads.addComment(post, { body: MARKER_TEXT })
   },
+  async function writeReminders ({ memories, people, reminders }) {
+    await memories.saveMemory({ reminder: { date: MARKER_DATES[0], time: '08:00' } })
+    await reminders.setPersonMuted(await people.savePerson({ name: MARKER_TEXT }), true)
+  },
   async function writeMedia (library) {
     const memory = await savePhotoMemory(library, { caption: MARKER_TEXT })
     const recording = await library.media.createDraft(await createAsset(library, MARKER_TEXT, { kind: 'audio', mimeType: 'audio/mp4' }))

@@ -41,6 +41,7 @@ const ENTITY_TABLE = {
   reaction: { ...AUTHORED, createReferences: createPostReference },
   face: VAULT_ONLY,
   personNote: VAULT_ONLY,
+  reminder: VAULT_ONLY,
   setting: VAULT_ONLY
 }
 
@@ -106,6 +107,7 @@ const ROUTES_WITHOUT_COLLECTION = [
   'getHealth',
   'getUser',
   'readChart',
+  'listPrompts',
   'receiveAppStoreNotification',
   'receiveGooglePlayNotification',
   'requestEmailCode',

@@ -17,6 +17,7 @@ import { images } from './images.js'
 import { keyStore } from './keyStore.js'
 import { mediaPicker } from './mediaPicker.js'
 import { createNetwork } from './network.js'
+import { createNotifications, createPushService } from './notifications.js'
 import { VideoPlayer } from './VideoPlayer.js'
 
 /** Everything that needs a phone. `dev/` passes stand-ins with the same shapes. */
@@ -38,6 +39,8 @@ export function createDeviceAdapters () {
     keyStore,
     keyValueStore: AsyncStorage,
     mediaPicker,
+    notifications: createNotifications(),
+    push: createPushService(),
     network: { ...createNetwork({ isReleaseBuild: !__DEV__ }), fileTransfer }
   }
 }

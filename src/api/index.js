@@ -6,6 +6,7 @@ import { createFacesApi } from './facesApi.js'
 import { createCollectionsApi } from './collectionsApi.js'
 import { createHttpClient } from './httpClient.js'
 import { createMediaApi } from './mediaApi.js'
+import { createPromptsApi } from './promptsApi.js'
 import { createSyncApi } from './syncApi.js'
 
 /**
@@ -28,6 +29,7 @@ export function createApi ({ network, getToken }) {
     charts: createChartsApi(http),
     faces: createFacesApi(http),
     collections: createCollectionsApi(http),
+    prompts: createPromptsApi(http),
     sync: createSyncApi(http),
     media: createMediaApi({ apiUrl, fileTransfer, getToken }),
 

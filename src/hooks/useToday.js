@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
 import { getLocalDate } from '../domain/dates/calendarDate.js'
 
-const CHECK_INTERVAL_MS = 60_000
+const CHECK_INTERVAL_MS = 15_000
 
 function subscribeToClock (listener) {
   const timer = setInterval(listener, CHECK_INTERVAL_MS)

@@ -4,6 +4,7 @@ import { createBillingRoutes } from './billing.js'
 import { createFaceRoutes } from './faces.js'
 import { createCollectionRoutes } from './collections.js'
 import { createMediaRoutes } from './media.js'
+import { createPromptRoutes } from './prompts.js'
 import { createSyncRoutes } from './sync.js'
 
 /** @type {((server: { state: object, realtime: object }) => import('../transport.js').Route[])[]} */
@@ -14,5 +15,6 @@ export const ROUTE_GROUPS = [
   createFaceRoutes,
   createCollectionRoutes,
   createMediaRoutes,
+  createPromptRoutes,
   createSyncRoutes
 ]

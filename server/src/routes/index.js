@@ -7,6 +7,7 @@ import faceRoutes from './faces.js'
 import healthRoutes from './health.js'
 import mediaRoutes from './media.js'
 import membershipRoutes from './memberships.js'
+import promptRoutes from './prompts.js'
 import syncRoutes from './sync.js'
 import threadRoutes from './threads.js'
 
@@ -20,6 +21,7 @@ export const ROUTE_GROUPS = [
   healthRoutes,
   mediaRoutes,
   membershipRoutes,
+  promptRoutes,
   syncRoutes,
   threadRoutes
 ]

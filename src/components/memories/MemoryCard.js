@@ -11,7 +11,7 @@ import { MediaImage } from '../media/MediaImage.js'
 import { Card, Text } from '../ui/index.js'
 
 /** A memory on a timeline, where the year stands beside it. */
-export function MemoryCard ({ memory, onPress }) {
+export function MemoryCard ({ memory, detail, onPress }) {
   const styles = useStyles(createStyles)
   const today = useToday()
   const cover = getCoverMedia(memory.media)
@@ -23,7 +23,7 @@ export function MemoryCard ({ memory, onPress }) {
       <View style={styles.texts}>
         <Text variant='bodyStrong' numberOfLines={2}>{getMemoryTitle(memory)}</Text>
         {excerpt !== '' && <Text variant='secondary' numberOfLines={2}>{excerpt}</Text>}
-        <Text variant='caption'>{joinDetails([formatRecentDate(memory.date, today, { includeYear: false }), contentText, getSharedFromText(memory)])}</Text>
+        <Text variant='caption'>{joinDetails([formatRecentDate(memory.date, today, { includeYear: false }), contentText, detail, getSharedFromText(memory)])}</Text>
       </View>
     </Card>
   )

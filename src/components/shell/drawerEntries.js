@@ -4,5 +4,6 @@ export const DRAWER_ENTRIES = [
   { routeName: 'memories', href: '/memories', label: 'Memories', icon: 'albums' },
   { routeName: 'faces', href: '/faces', label: 'Faces', icon: 'happy' },
   { routeName: 'collections', href: '/collections', label: 'Collections', icon: 'folder-open' },
+  { routeName: 'reminders', href: '/reminders', label: 'Reminders', icon: 'notifications' },
   { routeName: 'settings', href: '/settings', label: 'Settings', icon: 'settings' }
 ]

@@ -5,6 +5,7 @@ import { memory } from './memory.js'
 import { person } from './person.js'
 import { personNote } from './personNote.js'
 import { relation } from './relation.js'
+import { reminder } from './reminder.js'
 import { setting } from './setting.js'
 import { comment, post, reaction } from './thread.js'
 import { tree } from './tree.js'
@@ -30,6 +31,7 @@ export const ENTITIES = {
   post,
   reaction,
   relation,
+  reminder,
   setting,
   tree,
   treeNode

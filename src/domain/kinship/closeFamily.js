@@ -1,5 +1,6 @@
-import { getAge, getDateSortKey } from '../dates/calendarDate.js'
+import { getDateSortKey } from '../dates/calendarDate.js'
 import { getFirstName } from '../personRules.js'
+import { formatAgeOn } from '../timeline.js'
 
 /** @typedef {{ person: object, kinship: import('./findKinship.js').Kinship, weddingDate: string | null }} CloseRelative */
 
@@ -12,11 +13,6 @@ export function isCloseKinship ({ type, upCount, downCount }) {
 export function sortCloseFamily (relatives) {
   const getSortKey = ({ person, kinship }) => `${kinship.upCount}${kinship.downCount}${Number(kinship.type === 'formerPartner')}${getDateSortKey(person.birthDate) || '9'}`
   return [...relatives].sort((relative, otherRelative) => getSortKey(relative).localeCompare(getSortKey(otherRelative)))
-}
-
-function formatAgeOn (person, date) {
-  const age = getAge(person.birthDate, date)
-  return age ? `${person.isSelf ? 'You were' : `${getFirstName(person.name)} was`} ${age.isExact ? '' : 'about '}${age.years}` : ''
 }
 
 /**

@@ -1,9 +1,5 @@
-import { getAge } from '../dates/calendarDate.js'
-
-function formatAgeAtDeath ({ birthDate, deathDate }) {
-  const age = getAge(birthDate, deathDate)
-  return age?.years > 0 ? `Aged ${age.isExact ? '' : 'about '}${age.years}` : ''
-}
+import { joinDetails } from '../personText.js'
+import { formatAgeAtDeath, formatAgeOn } from '../timeline.js'
 
 /**
  * Returns the dated births, marriages and deaths of a tree.
@@ -11,12 +7,15 @@ function formatAgeAtDeath ({ birthDate, deathDate }) {
  * @returns {(import('../timeline.js').TimelineEntry & { personId: string })[]}
  */
 export function getTreeEvents ({ people, relations }) {
-  const namesById = new Map(people.map(({ id, name }) => [id, name]))
+  const peopleById = new Map(people.map((person) => [person.id, person]))
   return [
     ...people.map((person) =>
       ({ key: `death:${person.id}`, personId: person.id, date: person.deathDate, title: `${person.name} died`, detail: formatAgeAtDeath(person) })),
-    ...relations.filter(({ kind }) => kind === 'spouse').map(({ id, fromPersonId, toPersonId, startDate }) =>
-      ({ key: `marriage:${id}`, personId: fromPersonId, date: startDate, title: `${namesById.get(fromPersonId)} and ${namesById.get(toPersonId)} married` })),
+    ...relations.filter(({ kind }) => kind === 'spouse').map(({ id, fromPersonId, toPersonId, startDate }) => {
+      const couple = [peopleById.get(fromPersonId), peopleById.get(toPersonId)]
+      const detail = joinDetails(couple.map((person) => formatAgeOn(person, startDate)))
+      return { key: `marriage:${id}`, personId: fromPersonId, date: startDate, title: `${couple[0].name} and ${couple[1].name} married`, detail }
+    }),
     ...people.map((person) =>
       ({ key: `birth:${person.id}`, personId: person.id, date: person.birthDate, title: `${person.name} was born`, place: person.birthPlace }))
   ].filter((event) => event.date !== null)

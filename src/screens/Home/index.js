@@ -1,14 +1,11 @@
 import { useRouter } from 'expo-router'
-import { ScrollView } from 'react-native'
+import { DayHeading } from '../../components/digest/DayHeading.js'
 import { SyncStatusPill } from '../../components/sync/SyncStatusPill.js'
 import { EmptyState, Header, QueryBoundary, Screen, SkeletonRows } from '../../components/ui/index.js'
 import { getFirstName } from '../../domain/personRules.js'
-import { useAccountState, useLibraryQuery, useSyncState } from '../../hooks/index.js'
-import { useTheme } from '../../theme/index.js'
-import { DayHeading } from './components/DayHeading.js'
+import { useAccountState, useLibraryQuery, useSyncState, useToday } from '../../hooks/index.js'
 import { ProfileButton } from './components/ProfileButton.js'
-import { RecentMemories } from './components/RecentMemories.js'
-import { RecentPeople } from './components/RecentPeople.js'
+import { TodayFeed } from './components/TodayFeed.js'
 
 async function isLibraryEmpty ({ records }) {
   const firstRecords = await Promise.all(['person', 'memory'].map((entity) => records.list(entity, { limit: 1 })))
@@ -17,34 +14,26 @@ async function isLibraryEmpty ({ records }) {
 
 export default function Home () {
   const { user } = useAccountState()
-  const { sizes } = useTheme()
+  const today = useToday()
   const query = useLibraryQuery({ key: ['isLibraryEmpty'], topics: ['person', 'memory'], load: isLibraryEmpty })
   const firstName = getFirstName(user.displayName)
   return (
     <Screen header={<Header leading='menu' trailing={<ProfileButton />}><SyncStatusPill isLibraryEmpty={query.data} /></Header>}>
       <QueryBoundary query={query}>
-        {(isEmpty) => isEmpty
-          ? <EmptyHome firstName={firstName} />
-          : (
-            <ScrollView contentContainerStyle={{ paddingBottom: sizes.tabScreenInset }}>
-              <DayHeading title={`Hello, ${firstName}`} />
-              <RecentPeople />
-              <RecentMemories />
-            </ScrollView>
-            )}
+        {(isEmpty) => isEmpty ? <EmptyHome firstName={firstName} today={today} /> : <TodayFeed today={today} />}
       </QueryBoundary>
     </Screen>
   )
 }
 
-function EmptyHome ({ firstName }) {
+function EmptyHome ({ firstName, today }) {
   const router = useRouter()
   const { hasSynced, phase } = useSyncState()
   // On a second device the library is empty only until the first page arrives.
   const isAwaitingFirstSync = !hasSynced && phase === 'syncing'
   return (
     <>
-      <DayHeading title={`Welcome, ${firstName}`} />
+      <DayHeading date={today} title={`Welcome, ${firstName}`} />
       {isAwaitingFirstSync
         ? <SkeletonRows />
         : (

@@ -3,6 +3,7 @@ import { AppearanceSection } from './sections/AppearanceSection.js'
 import { PicturesSection } from './sections/PicturesSection.js'
 import { PlanSection } from './sections/PlanSection.js'
 import { ProfileSection } from './sections/ProfileSection.js'
+import { RemindersSection } from './sections/RemindersSection.js'
 import { SignOutSection } from './sections/SignOutSection.js'
 import { SyncSection } from './sections/SyncSection.js'
 
@@ -11,6 +12,7 @@ export default function Settings () {
     <Screen isScrollable header={<Header leading='menu' title='Settings' />}>
       <ProfileSection />
       <PlanSection />
+      <RemindersSection />
       <AppearanceSection />
       <PicturesSection />
       <SyncSection />

@@ -69,6 +69,7 @@ const DESCRIPTIONS_BY_ENTITY = {
       Until: formatOptionalDate(relation.endDate)
     })
   },
+  reminder: { label: 'Reminder', icon: 'notifications-outline', getTitle: (reminder, personNamesById) => personNamesById.get(reminder.sourceId) },
   setting: { label: 'Setting', icon: 'settings-outline' }
 }
 

@@ -1,11 +1,7 @@
-import { FlashList } from '@shopify/flash-list'
-import { useLocalSearchParams, useRouter } from 'expo-router'
-import { useMemo } from 'react'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { TimelineRow } from '../../components/memories/TimelineRow.js'
+import { useLocalSearchParams } from 'expo-router'
 import { MissingRecord } from '../../components/MissingRecord.js'
-import { EmptyState, Header, QueryBoundary, Screen, Text, Touchable } from '../../components/ui/index.js'
-import { buildTimeline } from '../../domain/timeline.js'
+import { Timeline } from '../../components/timeline/Timeline.js'
+import { EmptyState, Header, QueryBoundary, Screen, Text } from '../../components/ui/index.js'
 import { getTreeEvents } from '../../domain/trees/treeEvents.js'
 import { useGoBack } from '../../hooks/index.js'
 import { useTreeGraph } from '../../hooks/useTrees.js'
@@ -16,35 +12,28 @@ export default function TreeTimeline () {
   const query = useTreeGraph(id)
   return (
     <Screen header={<Header title='Timeline' />}>
-      <QueryBoundary query={query}>{(graph) => graph ? <TreeEventList graph={graph} /> : <MissingRecord noun='tree' />}</QueryBoundary>
+      <QueryBoundary query={query}>{(graph) => graph ? <GraphTimeline graph={graph} /> : <MissingRecord noun='tree' />}</QueryBoundary>
     </Screen>
   )
 }
 
-function TreeEventList ({ graph }) {
-  const router = useRouter()
+function GraphTimeline ({ graph }) {
   const goBack = useGoBack()
   const { spacing } = useTheme()
-  const insets = useSafeAreaInsets()
-  const entries = useMemo(() => buildTimeline({ lifeEvents: getTreeEvents(graph), memories: [], hasMoreMemories: false }), [graph])
-  if (entries.length === 0) {
-    return (
-      <EmptyState
-        icon='time'
-        title='No dates yet'
-        message='Add a birthday or a wedding day to someone in this tree, and it appears here.'
-        action={{ label: 'Back to the tree', onPress: goBack }}
-      />
-    )
-  }
+  const emptyState = (
+    <EmptyState
+      icon='time'
+      title='No dates yet'
+      message='Add a birthday, a wedding day or a memory to someone in this tree, and it appears here.'
+      action={{ label: 'Back to the tree', onPress: goBack }}
+    />
+  )
   return (
-    <FlashList
-      data={entries}
-      keyExtractor={(entry) => entry.key}
-      renderItem={({ item }) => <Touchable onPress={() => router.push(`/person/${item.personId}`)}><TimelineRow entry={item} /></Touchable>}
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={<Text variant='title' style={{ padding: spacing.gutter }}>{graph.tree.name}</Text>}
-      contentContainerStyle={{ paddingBottom: insets.bottom }}
+    <Timeline
+      personIds={graph.people.map((person) => person.id)}
+      lifeEvents={getTreeEvents(graph)}
+      header={<Text variant='title' style={{ padding: spacing.gutter }}>{graph.tree.name}</Text>}
+      emptyState={emptyState}
     />
   )
 }

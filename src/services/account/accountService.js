@@ -119,7 +119,7 @@ export function createAccountService (adapters, { startsBackgroundWork = true } 
     async signOut () {
       // Neither a failed close nor a failed request may prevent the wipe.
       await Promise.allSettled([closeLibrary({ status: 'loading' })])
-      const revocationPromise = Promise.allSettled([api.account.signOut()])
+      const revocationPromise = Promise.allSettled([api.account.signOut(), adapters.notifications.cancelAll()])
       try {
         await secrets.wipeDevice()
       } finally {

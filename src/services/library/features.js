@@ -1,7 +1,9 @@
 import { searchProjection } from '../../search/indexing/searchProjection.js'
+import { anniversaryProjection } from '../../storage/anniversaries.js'
 import { faceQueueProjection } from '../../storage/faceQueue.js'
 import { localFilesProjection } from '../../storage/localFiles.js'
 import { memoryPeopleProjection } from '../../storage/memoryPeople.js'
+import { createDigestService } from '../digest/digestService.js'
 import { createFaceQueueService } from '../faces/faceQueueService.js'
 import { createFacesService } from '../faces/facesService.js'
 import { shareIntentProjection } from '../../storage/shareIntentProjection.js'
@@ -17,16 +19,21 @@ import { createOtherVersionsService } from '../otherVersions/otherVersionsServic
 import { createPeopleService } from '../people/peopleService.js'
 import { createPhotoImportService } from '../photoImport/photoImportService.js'
 import { createPlansService } from '../plans/plansService.js'
+import { createPromptsService } from '../prompts/promptsService.js'
+import { createNotificationScheduler } from '../reminders/notificationScheduler.js'
+import { createRemindersService } from '../reminders/remindersService.js'
 import { createSearchService } from '../search/searchService.js'
 import { createAccessService } from '../sharing/accessService.js'
 import { createCollectionsService } from '../sharing/collectionsService.js'
 import { createMembersService } from '../sharing/membersService.js'
 import { createThreadsService } from '../sharing/threadsService.js'
+import { createTimelinesService } from '../timelines/timelinesService.js'
 import { createTreesService } from '../trees/treesService.js'
 
 /** Run in order, in the transaction of each record change. */
 export const PROJECTIONS = [
   memoryPeopleProjection,
+  anniversaryProjection,
   localFilesProjection,
   faceQueueProjection,
   shareIntentProjection,
@@ -42,6 +49,7 @@ export const SERVICE_FACTORIES = {
   uploads: createUploadService,
   media: createMediaService,
   kinship: createKinshipService,
+  reminders: createRemindersService,
   people: createPeopleService,
   memories: createMemoriesService,
   faces: createFacesService,
@@ -50,6 +58,10 @@ export const SERVICE_FACTORIES = {
   trees: createTreesService,
   search: createSearchService,
   relatives: createRelativesService,
+  timelines: createTimelinesService,
+  digest: createDigestService,
+  prompts: createPromptsService,
+  notificationScheduler: createNotificationScheduler,
   collections: createCollectionsService,
   members: createMembersService,
   threads: createThreadsService,

@@ -11,7 +11,7 @@ export function getPersonNames (personIds, people, previousNames = {}) {
   return Object.fromEntries(personIds.filter((id) => namesById[id]).map((id) => [id, namesById[id]]))
 }
 
-export function createMemoriesService ({ database, records, access, people, media, clock, userId, createId }) {
+export function createMemoriesService ({ database, records, access, people, media, reminders, clock, userId, createId }) {
   /** @returns {Promise<Memory[]>} */
   async function createMemories (memoryRecords) {
     const personIds = [...new Set(memoryRecords.flatMap((record) => record.personIds))]
@@ -40,11 +40,11 @@ export function createMemoriesService ({ database, records, access, people, medi
     /**
      * Creates a memory, or updates `originalMemory` with the values that differ from it.
      * A memory that was deleted meanwhile is created again, so nothing typed is lost.
-     * @param {{ type: string, title: string, body: string, date: string | null, personIds: string[], media?: Memory['media'] }} values
+     * @param {{ type: string, title: string, body: string, date: string | null, personIds: string[], media?: Memory['media'], reminder?: { date: string, time: string } | null }} values
      * @param {Memory} [originalMemory]
      * @returns {Promise<string>} The memory's id. Rejects with `invalid_fields` or `media_count_exceeded`.
      */
-    async saveMemory ({ media: mediaItems, ...values }, originalMemory) {
+    async saveMemory ({ media: mediaItems, reminder, ...values }, originalMemory) {
       const isUpdate = originalMemory && await records.get('memory', originalMemory.id)
       if (originalMemory?.personNames && values.personIds) {
         values.personNames = getPersonNames(values.personIds, await people.getPeople(values.personIds), originalMemory.personNames)
@@ -53,7 +53,8 @@ export function createMemoriesService ({ database, records, access, people, medi
         ? { id: originalMemory.id, fields: values, baseFields: originalMemory }
         : { id: createId(), fields: { ...values, createdAt: clock.getCurrentTime() } }
       const mediaEdits = mediaItems ? await media.createMemoryMediaEdits(edit.id, mediaItems, originalMemory?.media) : []
-      await records.commit([{ entity: 'memory', ...edit }, ...mediaEdits])
+      const reminderEdits = reminder === undefined ? [] : [await reminders.createScheduleEdit(edit.id, reminder)]
+      await records.commit([{ entity: 'memory', ...edit }, ...mediaEdits, ...reminderEdits])
       return edit.id
     },
 

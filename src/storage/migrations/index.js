@@ -1,3 +1,4 @@
+import { anniversaries } from './anniversaries.js'
 import { faceQueue } from './faceQueue.js'
 import { localFiles } from './localFiles.js'
 import { records } from './records.js'
@@ -12,5 +13,6 @@ export const MIGRATIONS = [
   localFiles,
   faceQueue,
   relationIndexes,
-  shareIntents
+  shareIntents,
+  anniversaries
 ]

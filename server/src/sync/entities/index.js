@@ -7,6 +7,7 @@ import { personNote } from './personNote.js'
 import { post } from './post.js'
 import { reaction } from './reaction.js'
 import { relation } from './relation.js'
+import { reminder } from './reminder.js'
 import { setting } from './setting.js'
 import { tree } from './tree.js'
 import { treeNode } from './treeNode.js'
@@ -48,6 +49,7 @@ export const ENTITIES = {
   post,
   reaction,
   relation,
+  reminder,
   setting,
   tree,
   treeNode

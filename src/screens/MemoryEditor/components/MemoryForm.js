@@ -8,6 +8,7 @@ import { useGoBack, useLibrary } from '../../../hooks/index.js'
 import { useRecordForm } from '../../../hooks/useRecordForm.js'
 import { MediaField } from './MediaField.js'
 import { PeopleField } from './PeopleField.js'
+import { ReminderField } from './ReminderField.js'
 import { TypeField } from './TypeField.js'
 
 export function MemoryForm ({ initialValues: { type, title, body, date, personIds, media }, originalMemory }) {
@@ -15,7 +16,7 @@ export function MemoryForm ({ initialValues: { type, title, body, date, personId
   const goBack = useGoBack()
   const { memories } = useLibrary()
   const { form: { control, getFieldState, getValues, setValue }, submit } = useRecordForm({
-    defaultValues: { type, title, body, date: formatDate(date), personIds, media },
+    defaultValues: { type, title, body, date: formatDate(date), personIds, media, reminder: undefined },
     save: (values) => memories.saveMemory({ ...values, date: parseDateField(values.date) }, originalMemory),
     onSaved (id) {
       showToast('Memory saved')
@@ -45,6 +46,7 @@ export function MemoryForm ({ initialValues: { type, title, body, date, personId
       <Controller control={control} name='personIds' render={({ field }) => <PeopleField value={field.value} onChange={field.onChange} />} />
       <FormTextField control={control} name='body' label='Story' placeholder='What happened? What did it smell like?' hint='Use **bold**, *italics* and - lists if you like' multiline />
       <MediaField control={control} capture={capture} />
+      <ReminderField control={control} memoryId={originalMemory?.id} />
     </FormScreen>
   )
 }

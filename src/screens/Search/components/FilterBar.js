@@ -5,8 +5,8 @@ import { useOpenCollections } from '../../../hooks/useCollections.js'
 import { useStyles } from '../../../theme/index.js'
 import { KIND_LABELS, TYPE_FILTER_LABELS } from '../filterLabels.js'
 import { useTags } from '../useSuggestions.js'
-import { ChipRow } from './ChipRow.js'
-import { ChoiceSheet } from './ChoiceSheet.js'
+import { ChipRow } from '../../../components/ChipRow.js'
+import { ChoiceSheet } from '../../../components/ChoiceSheet.js'
 import { YearsSheet } from './YearsSheet.js'
 
 const FILTER_CHIPS = [

@@ -2,7 +2,7 @@ import { PersonAvatar } from '../../../components/people/PersonAvatar.js'
 import { Chip } from '../../../components/ui/index.js'
 import { formatPersonFilter } from '../filterLabels.js'
 import { useRecentSearches } from '../useSuggestions.js'
-import { ChipRow } from './ChipRow.js'
+import { ChipRow } from '../../../components/ChipRow.js'
 
 const MAX_RECENT_SEARCH_COUNT = 3
 

@@ -5,7 +5,7 @@ import { useAction, useLibrary, useLibraryQuery } from '../../../hooks/index.js'
 import { SEARCH_TOPICS } from '../../../services/search/searchService.js'
 import { useStyles } from '../../../theme/index.js'
 import { useRecentSearches, useTags } from '../useSuggestions.js'
-import { ChipRow } from './ChipRow.js'
+import { ChipRow } from '../../../components/ChipRow.js'
 
 const RECENT_PERSON_COUNT = 10
 const TAG_COUNT = 12

@@ -5,7 +5,7 @@ import { getYear } from '../../../domain/dates/calendarDate.js'
 import { useToday } from '../../../hooks/index.js'
 import { useStyles } from '../../../theme/index.js'
 import { formatYearRange } from '../filterLabels.js'
-import { ChoiceSheet } from './ChoiceSheet.js'
+import { ChoiceSheet } from '../../../components/ChoiceSheet.js'
 
 const DECADE_COUNT = 10
 const YEAR_ERROR = 'Use four digits, like 1988.'

@@ -1,5 +1,5 @@
 import { ScrollView } from 'react-native'
-import { useStyles } from '../../../theme/index.js'
+import { useStyles } from '../theme/index.js'
 
 export function ChipRow ({ style, children }) {
   const styles = useStyles(createStyles)

@@ -1,6 +1,6 @@
 import { View } from 'react-native'
-import { Chip, Sheet } from '../../../components/ui/index.js'
-import { useStyles } from '../../../theme/index.js'
+import { Chip, Sheet } from './ui/index.js'
+import { useStyles } from '../theme/index.js'
 
 /** @param {{ choices: { value: unknown, label: string }[], onSelect: (value: unknown) => void }} props Also takes the props of Sheet. */
 export function ChoiceSheet ({ choices, onSelect, children, ...sheetProps }) {

@@ -3,8 +3,8 @@ import { View } from 'react-native'
 import { formatDate } from '../../domain/dates/formatDate.js'
 import { joinDetails } from '../../domain/personText.js'
 import { useStyles } from '../../theme/index.js'
-import { Text } from '../ui/index.js'
-import { MemoryCard } from './MemoryCard.js'
+import { MemoryCard } from '../memories/MemoryCard.js'
+import { Text, Touchable } from '../ui/index.js'
 
 const DOT_SIZE = 10
 
@@ -12,6 +12,7 @@ const DOT_SIZE = 10
 export function TimelineRow ({ entry }) {
   const router = useRouter()
   const styles = useStyles(createStyles)
+  const LifeEvent = entry.personId ? Touchable : View
   return (
     <View style={styles.row}>
       <Text variant={entry.yearLabel?.length > 4 ? 'caption' : 'nameSmall'} maxFontSizeMultiplier={1.1} style={styles.year}>{entry.yearLabel}</Text>
@@ -21,12 +22,12 @@ export function TimelineRow ({ entry }) {
       </View>
       <View style={styles.content}>
         {entry.memory
-          ? <MemoryCard memory={entry.memory} onPress={() => router.push(`/memory/${entry.memory.id}`)} />
+          ? <MemoryCard memory={entry.memory} detail={entry.detail} onPress={() => router.push(`/memory/${entry.memory.id}`)} />
           : (
-            <>
+            <LifeEvent onPress={entry.personId && (() => router.push(`/person/${entry.personId}`))}>
               <Text variant='bodyStrong'>{entry.title}</Text>
               <Text variant='secondary'>{joinDetails([formatDate(entry.date, { includeYear: false }), entry.place, entry.detail])}</Text>
-            </>
+            </LifeEvent>
             )}
       </View>
     </View>

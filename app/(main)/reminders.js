@@ -1,0 +1,3 @@
+import Reminders from '../../src/screens/Reminders/index.js'
+
+export default Reminders

@@ -1,0 +1,3 @@
+import OnThisDay from '../src/screens/OnThisDay/index.js'
+
+export default OnThisDay
