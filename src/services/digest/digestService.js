@@ -54,10 +54,10 @@ export function createDigestService ({ database, people, memories }) {
       }
     },
 
-    /** Returns a year of occasions from `fromDate` on, and all reminders, soonest first. @returns {Promise<DigestItem[]>} */
-    async listUpcoming (fromDate, { limit, offset = 0 }) {
-      const range = { fromDate, limit: offset + limit }
-      const rows = [...await selectOccasions(database, { ...range, toDate: addDays(fromDate, LOOKAHEAD_DAY_COUNT - 1) }), ...await selectReminderRows(range)]
+    /** Returns occasions and reminders, soonest first. Without `toDate`: a year of occasions, and all reminders. @returns {Promise<DigestItem[]>} */
+    async listUpcoming (fromDate, { toDate, limit, offset = 0 }) {
+      const range = { fromDate, toDate, limit: offset + limit }
+      const rows = [...await selectOccasions(database, { ...range, toDate: toDate ?? addDays(fromDate, LOOKAHEAD_DAY_COUNT - 1) }), ...await selectReminderRows(range)]
       return createItems(rows.sort((row, otherRow) => row.date.localeCompare(otherRow.date)).slice(offset, offset + limit))
     }
   }
