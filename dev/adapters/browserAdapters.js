@@ -10,6 +10,7 @@ import { browserImages } from './browserImages.js'
 import { browserMediaPicker } from './browserMediaPicker.js'
 import { createBrowserNotifications } from './browserNotifications.js'
 import { BrowserVideoPlayer, browserAudio } from './browserPlayback.js'
+import { BrowserHtmlView, browserPrinter } from './browserPrinter.js'
 import { createBrowserStore } from './browserStore.js'
 import { createFakeBilling } from './fakeBilling.js'
 import { createFakeHaptics } from './fakeHaptics.js'
@@ -33,11 +34,12 @@ export function createBrowserAdapters ({ apiUrl }) {
     keyStore: createBrowserStore('keyStore'),
     keyValueStore: createBrowserStore('keyValueStore'),
     mediaPicker: browserMediaPicker,
+    printer: browserPrinter,
     network: { apiUrl, fileTransfer: browserFileTransfer, ...createBrowserConnectivity() },
     notifications: createBrowserNotifications(push),
     push,
     haptics: createFakeHaptics(),
     // BottomSheetTextInput throws on blur in a browser.
-    components: { SheetTextInput: TextInput, VideoPlayer: BrowserVideoPlayer }
+    components: { HtmlView: BrowserHtmlView, SheetTextInput: TextInput, VideoPlayer: BrowserVideoPlayer }
   }
 }

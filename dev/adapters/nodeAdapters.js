@@ -2,6 +2,7 @@ import { createFakeBilling } from './fakeBilling.js'
 import { createFakeConnectivity } from './fakeConnectivity.js'
 import { createFakeNotifications } from './fakeNotifications.js'
 import { createFakePush } from './fakePush.js'
+import { createFakePrinter } from './fakePrinter.js'
 import { createMemoryStore } from './memoryStore.js'
 import { createNodeCrypto } from './nodeCrypto.js'
 import { createNodeDatabase } from './nodeDatabase.js'
@@ -24,6 +25,7 @@ export function createNodeAdapters ({ network, scryptCost } = {}) {
     images: createNodeImages(files),
     keyStore: createMemoryStore(),
     keyValueStore: createMemoryStore(),
+    printer: createFakePrinter(files),
     notifications: createFakeNotifications(),
     push: createFakePush(),
     network: { ...createFakeConnectivity(), fileTransfer: createNodeFileTransfer(network?.axiosAdapter), ...network }

@@ -2,7 +2,7 @@
 import { cleanup, render, screen, waitFor } from '@testing-library/react-native'
 import { ExpoRoot } from 'expo-router'
 import { getMockContext } from 'expo-router/testing-library'
-import { TextInput } from 'react-native'
+import { TextInput, View } from 'react-native'
 import { AppProviders } from '../../src/components/shell/AppProviders.js'
 import { createAccountService } from '../../src/services/account/accountService.js'
 import { createFakeHaptics } from '../adapters/fakeHaptics.js'
@@ -21,7 +21,7 @@ afterEach(async () => {
 })
 
 /** The adapters that only screens use. */
-const createScreenAdapters = () => ({ haptics: createFakeHaptics(), components: { SheetTextInput: TextInput } })
+const createScreenAdapters = () => ({ haptics: createFakeHaptics(), components: { HtmlView: View, SheetTextInput: TextInput } })
 
 /**
  * Returns `{ server, adapters, account, library, email }` of a new account, to fill before `renderScreen`.

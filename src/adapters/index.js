@@ -13,11 +13,13 @@ import { fileExport } from './fileExport.js'
 import { files } from './files.js'
 import { fileTransfer } from './fileTransfer.js'
 import { haptics } from './haptics.js'
+import { HtmlView } from './HtmlView.js'
 import { images } from './images.js'
 import { keyStore } from './keyStore.js'
 import { mediaPicker } from './mediaPicker.js'
 import { createNetwork } from './network.js'
 import { createNotifications, createPushService } from './notifications.js'
+import { printer } from './printer.js'
 import { VideoPlayer } from './VideoPlayer.js'
 
 /** Everything that needs a phone. `dev/` passes stand-ins with the same shapes. */
@@ -27,7 +29,7 @@ export function createDeviceAdapters () {
     audio,
     billing: createBilling(),
     clipboard,
-    components: { SheetTextInput: BottomSheetTextInput, VideoPlayer },
+    components: { HtmlView, SheetTextInput: BottomSheetTextInput, VideoPlayer },
     contacts,
     crypto,
     database,
@@ -39,6 +41,7 @@ export function createDeviceAdapters () {
     keyStore,
     keyValueStore: AsyncStorage,
     mediaPicker,
+    printer,
     notifications: createNotifications(),
     push: createPushService(),
     network: { ...createNetwork({ isReleaseBuild: !__DEV__ }), fileTransfer }
