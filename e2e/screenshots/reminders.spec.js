@@ -7,6 +7,7 @@ test('home, the digest and reminders', async ({ openDemoDevice }) => {
   const { page } = await openDemoDevice()
   const pressButton = (name) => page.getByRole('button', { name }).click()
   await expect(page.getByText('Write it down')).toBeVisible()
+  await expect(page.getByRole('button', { name: 'Rosa turns' })).toBeVisible()
   await captureScreen(page, 'home-today')
 
   await pressButton('Browse other days')

@@ -22,15 +22,6 @@ export const memoryPeopleProjection = {
   }
 }
 
-/** Returns the ids of a person's memories, newest first and undated last. */
-export async function selectMemoryIdsOfPerson (queryable, personId, { limit = -1, offset = 0 } = {}) {
-  const sqlRows = await queryable.all(
-    'SELECT memory_id FROM memory_person WHERE person_id = ? ORDER BY sort_key DESC LIMIT ? OFFSET ?',
-    [personId, limit, offset]
-  )
-  return sqlRows.map((sqlRow) => sqlRow.memory_id)
-}
-
 /** Returns the ids of the people in the most recently edited memories, most recent first. */
 export async function selectRecentPersonIds (queryable) {
   const sqlRows = await queryable.all('SELECT person_id FROM memory_person ORDER BY updated_at DESC LIMIT ?', [RECENT_LINK_COUNT])

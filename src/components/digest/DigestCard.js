@@ -15,9 +15,9 @@ const MAX_AVATAR_COUNT = 3
 
 export const getItemCover = (item) => item.memory && getCoverMedia(item.memory.media)
 
-/** Returns `items` with the first one that has a picture at the front. */
+/** Returns `items` with one that has a picture at the front. A memory, being listed last, wins over a milestone. */
 export function moveCoverItemFirst (items) {
-  const coverItem = items.find(getItemCover)
+  const coverItem = items.filter(getItemCover).at(-1)
   return coverItem ? [coverItem, ...items.filter((item) => item !== coverItem)] : items
 }
 

@@ -14,7 +14,7 @@ export function ReminderTimeRow () {
       <ListRow
         icon='alarm-outline'
         title='Reminder time'
-        subtitle='On days with something to show'
+        subtitle='Skipped on quiet days'
         trailing={<Text variant='bodyStrong' color='primary'>{reminderTime}</Text>}
         isDisabled={!reminderTime}
         onPress={() => setIsOpen(true)}

@@ -4,6 +4,7 @@ import { formatDate } from '../dates/formatDate.js'
 import { formatPeopleNames, getMemoryTitle } from '../memoryText.js'
 import { getFirstName, isPersonDeceased } from '../personRules.js'
 import { capitalize, getPersonSubtitle, getRelationText, joinDetails } from '../personText.js'
+import { getSharedFromText } from '../sharing/sharingText.js'
 
 /**
  * @typedef {object} DigestItem
@@ -53,9 +54,9 @@ export function getItemDetail ({ kind, people, yearCount, date, time }) {
   }
 }
 
-/** Returns the names of the shared collections that an item comes from. @param {DigestItem} item */
+/** Returns the names of the collections through which someone else shared an item. @param {DigestItem} item */
 export function getCollectionNames ({ memory, people }) {
-  return [...new Set((memory ? [memory] : people).flatMap((record) => record.collections.map(({ name }) => name)))]
+  return [...new Set((memory ? [memory] : people).map(getSharedFromText).filter(Boolean))]
 }
 
 /** Formats "Friday 12 March". */

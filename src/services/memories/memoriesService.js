@@ -1,5 +1,3 @@
-import { selectMemoryIdsOfPerson } from '../../storage/memoryPeople.js'
-
 /**
  * A Memory record, with its media, its Access, and those of its people whom the user can read. `guestNames` names the others, in a memory that someone else shared.
  * @typedef {import('../../storage/recordQueries.js').LibraryRecord & import('../sharing/accessService.js').Access & { guestNames: string[], people: import('../people/peopleService.js').Person[], media: import('../media/mediaService.js').Media[] }} Memory
@@ -11,7 +9,7 @@ export function getPersonNames (personIds, people, previousNames = {}) {
   return Object.fromEntries(personIds.filter((id) => namesById[id]).map((id) => [id, namesById[id]]))
 }
 
-export function createMemoriesService ({ database, records, access, people, media, reminders, clock, userId, createId }) {
+export function createMemoriesService ({ records, access, people, media, reminders, clock, userId, createId }) {
   /** @returns {Promise<Memory[]>} */
   async function createMemories (memoryRecords) {
     const personIds = [...new Set(memoryRecords.flatMap((record) => record.personIds))]
@@ -34,8 +32,6 @@ export function createMemoriesService ({ database, records, access, people, medi
 
     /** Returns memories newest first, undated last. @param {{ limit?: number, offset?: number }} [page] */
     listMemories: async (page) => createMemories(await records.list('memory', { ...page, isDescending: true })),
-
-    listMemoriesOfPerson: async (personId, page) => getMemories(await selectMemoryIdsOfPerson(database, personId, page)),
 
     /**
      * Creates a memory, or updates `originalMemory` with the values that differ from it.
