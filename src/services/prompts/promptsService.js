@@ -28,13 +28,11 @@ export function createPromptsService ({ api, socket, database, records, settings
     return currentFamily.length > 0 ? currentFamily : people.listRecentPeople(RECENT_PERSON_COUNT)
   }
 
-  /** Returns null if the chosen prompt was withdrawn, or its person was deleted or muted. */
-  async function resolveChoice ({ promptId, personId }, prompts, mutedIds) {
-    const prompt = prompts.find(({ id }) => id === promptId)
+  /** Returns null if the prompt was withdrawn, or needs a `person` and there is none. */
+  function formatPrompt (prompt, person) {
     if (!prompt) return null
     if (!prompt.text.includes(NAME_PLACEHOLDER)) return { text: prompt.text, personId: null }
-    const person = !mutedIds.includes(personId) && await records.get('person', personId)
-    return person ? { text: prompt.text.split(NAME_PLACEHOLDER).join(getFirstName(person.name)).slice(0, MAX_NAME_LENGTH), personId } : null
+    return person ? { text: prompt.text.split(NAME_PLACEHOLDER).join(getFirstName(person.name)).slice(0, MAX_NAME_LENGTH), personId: person.id } : null
   }
 
   async function getPromptForDate (date) {
@@ -42,15 +40,17 @@ export function createPromptsService ({ api, socket, database, records, settings
     if (await hasCreatedMemorySince(database, userId, getLocalTimestamp(date, '00:00'))) return null
     const prompts = await readDeviceState(database, 'prompts') ?? []
     const mutedIds = await reminders.listMutedPersonIds()
+    // The person is not stored with the choice, because the family may still be arriving in a first sync.
+    const person = chooseForDate((await listCandidates()).filter(({ id }) => !mutedIds.includes(id)), date)
+    const formatChoice = ({ promptId }) => formatPrompt(prompts.find(({ id }) => id === promptId), person)
     const lastChoice = await readDeviceState(database, 'promptChoice') ?? { usedIds: [] }
-    const currentPrompt = lastChoice.date === date && await resolveChoice(lastChoice, prompts, mutedIds)
+    const currentPrompt = lastChoice.date === date && formatChoice(lastChoice)
     if (currentPrompt) return currentPrompt
 
-    const personId = chooseForDate((await listCandidates()).filter(({ id }) => !mutedIds.includes(id)), date)?.id
-    const choice = choosePrompt({ prompts, usedIds: lastChoice.usedIds, date, hasPerson: personId !== undefined })
+    const choice = choosePrompt({ prompts, usedIds: lastChoice.usedIds, date, hasPerson: person !== undefined })
     if (!choice) return null
-    await writeDeviceState(database, 'promptChoice', { ...choice, personId, date })
-    return resolveChoice({ ...choice, personId }, prompts, mutedIds)
+    await writeDeviceState(database, 'promptChoice', { ...choice, date })
+    return formatChoice(choice)
   }
 
   return {
