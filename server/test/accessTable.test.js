@@ -103,9 +103,12 @@ const ROUTE_TABLE = {
 const ROUTES_WITHOUT_COLLECTION = [
   'createCollection',
   'createKeys',
+  'deleteAccount',
   'detectFaces',
+  'endSession',
   'getHealth',
   'getUser',
+  'listSessions',
   'listPrompts',
   'readChart',
   'receiveAppStoreNotification',
@@ -114,6 +117,7 @@ const ROUTES_WITHOUT_COLLECTION = [
   'signOut',
   'submitPurchase',
   'updateUser',
+  'updateVaultKey',
   'verifyEmailCode'
 ]
 

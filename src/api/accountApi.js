@@ -22,6 +22,14 @@ export function createAccountApi (http) {
      * @param {import('./schema.d.ts').AccountKeys} keys
      * @returns {Promise<User>}
      */
-    createKeys: (keys) => http.post('/account/keys', keys)
+    createKeys: (keys) => http.post('/account/keys', keys),
+
+    /** @returns {Promise<User>} */
+    updateVaultKey: ({ encryptedVaultKey, kdf }) => http.put('/account/vault-key', { encryptedVaultKey, kdf }),
+
+    /** @returns {Promise<{ sessions: { id: string, deviceName: string, lastUsedAt: number, isCurrent: boolean }[] }>} */
+    listSessions: () => http.get('/account/sessions'),
+    endSession: (id) => http.delete(`/account/sessions/${id}`),
+    deleteAccount: (code) => http.post('/account/delete', { code })
   }
 }

@@ -19,7 +19,8 @@ async function derivePassphraseKey (crypto, passphrase, kdf) {
   return importAesKey(crypto, keyBytes)
 }
 
-async function encryptVaultKey (crypto, { userId, passphrase, vaultKeyBytes }) {
+/** Returns the `encryptedVaultKey` and `kdf` of AccountKeys. */
+export async function encryptVaultKey (crypto, { userId, passphrase, vaultKeyBytes }) {
   const kdf = { algorithm: 'scrypt', ...SCRYPT_PARAMETERS, salt: encodeBase64(createRandomBytes(crypto, SALT_BYTE_COUNT)) }
   const passphraseKey = await derivePassphraseKey(crypto, passphrase, kdf)
   return { kdf, encryptedVaultKey: encodeBase64(await encryptBytes(crypto, passphraseKey, vaultKeyBytes, ['vaultKey', userId])) }

@@ -53,3 +53,7 @@ export async function listRecords (queryable, entity, { parentIds, isDescending 
 export async function countRecords (queryable, entity) {
   return (await queryable.get('SELECT count(*) AS count FROM record WHERE entity = ? AND is_visible = 1', [entity])).count
 }
+
+export async function selectLogicalIds (queryable, entity) {
+  return (await queryable.all('SELECT logical_id FROM record WHERE entity = ? AND is_visible = 1 ORDER BY sort_key', [entity])).map((row) => row.logical_id)
+}

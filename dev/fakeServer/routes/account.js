@@ -18,7 +18,13 @@ export function createAccountRoutes ({ state }) {
     return Object.assign(user, { keys: request.body })
   }
 
+  function updateVaultKey (request) {
+    const user = getUser(request)
+    return Object.assign(user, { keys: { ...user.keys, ...request.body } })
+  }
+
   return [
+    { method: 'PUT', path: '/account/vault-key', handler: updateVaultKey },
     { method: 'GET', path: '/account', handler: getUser },
     { method: 'PATCH', path: '/account', handler: updateUser },
     { method: 'POST', path: '/account/keys', handler: createKeys }

@@ -36,7 +36,7 @@ export function createAuthRoutes ({ state, realtime }) {
     consumeCode(email, body.code)
     const user = [...state.usersById.values()].find((candidate) => candidate.email === email) ?? createUser(email)
     const token = randomUUID()
-    state.sessionsByToken.set(token, { token, userId: user.id, deviceName: body.deviceName })
+    state.sessionsByToken.set(token, { id: randomUUID(), token, userId: user.id, deviceName: body.deviceName })
     return { token, user }
   }
 
@@ -45,7 +45,30 @@ export function createAuthRoutes ({ state, realtime }) {
     realtime.disconnectSession(session)
   }
 
+  const listUserSessions = ({ userId }) => [...state.sessionsByToken.values()].filter((session) => session.userId === userId)
+
+  function listSessions ({ session }) {
+    return { sessions: listUserSessions(session).map(({ id, deviceName }) => ({ id, deviceName, lastUsedAt: Date.now(), isCurrent: id === session.id })) }
+  }
+
+  function endSession ({ session, params }) {
+    for (const otherSession of listUserSessions(session).filter(({ id }) => id === params.id)) signOut({ session: otherSession })
+  }
+
+  /** Closes the account as the real server does. Nothing here runs the job that deletes its records. */
+  function deleteAccount ({ session, body }) {
+    const { userId } = session
+    consumeCode(state.usersById.get(userId).email, body.code)
+    for (const { collectionId } of state.memberships.filter((membership) => membership.userId === userId)) state.collectionsById.get(collectionId).isRotationDue = true
+    state.memberships = state.memberships.filter((membership) => membership.userId !== userId && state.collectionsById.get(membership.collectionId).ownerId !== userId)
+    for (const userSession of listUserSessions(session)) signOut({ session: userSession })
+    state.usersById.delete(userId)
+  }
+
   return [
+    { method: 'GET', path: '/account/sessions', handler: listSessions },
+    { method: 'DELETE', path: '/account/sessions/:id', handler: endSession },
+    { method: 'POST', path: '/account/delete', handler: deleteAccount },
     { method: 'POST', path: '/auth/email/code', isPublic: true, handler: requestCode },
     { method: 'POST', path: '/auth/email/verify', isPublic: true, handler: verifyCode },
     { method: 'POST', path: '/auth/sign-out', handler: signOut }

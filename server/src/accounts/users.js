@@ -50,3 +50,8 @@ export function insertKeys (database, userId, { publicKey, encryptedPrivateKey, 
     UPDATE app_user SET public_key = $2, encrypted_private_key = $3, encrypted_vault_key = $4, kdf = $5
     WHERE id = $1 AND public_key IS NULL RETURNING *`, [userId, publicKey, encryptedPrivateKey, encryptedVaultKey, kdf])
 }
+
+/** Returns null if the user has no keys yet. */
+export function updateVaultKey (database, userId, { encryptedVaultKey, kdf }) {
+  return queryUser(database, 'UPDATE app_user SET encrypted_vault_key = $2, kdf = $3 WHERE id = $1 AND public_key IS NOT NULL RETURNING *', [userId, encryptedVaultKey, kdf])
+}

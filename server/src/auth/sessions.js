@@ -40,3 +40,16 @@ export async function findSession (database, token) {
 export async function deleteSession (database, sessionId) {
   await database.query('DELETE FROM session WHERE id = $1', [sessionId])
 }
+
+/** Returns false if the user has no such session. */
+export async function deleteSessionOfUser (database, userId, sessionId) {
+  return (await database.query('DELETE FROM session WHERE id = $1 AND user_id = $2', [sessionId, userId])).rowCount === 1
+}
+
+/** Lists the live sessions of `currentSession`'s user, that one first. */
+export async function selectSessions (database, currentSession) {
+  const { rows } = await database.query(`
+    SELECT id, device_name AS "deviceName", (extract(epoch FROM last_used_at) * 1000)::bigint AS "lastUsedAt", id = $2 AS "isCurrent"
+    FROM session WHERE user_id = $1 AND expires_at > now() ORDER BY "isCurrent" DESC, last_used_at DESC`, [currentSession.userId, currentSession.id])
+  return rows
+}

@@ -1,8 +1,10 @@
+import { deleteClosedAccounts } from './deleteClosedAccounts.js'
 import { pruneExpiredRows } from './pruneExpiredRows.js'
 import { refreshExpiredSubscriptions } from './refreshExpiredSubscriptions.js'
 import { removeOrphanedFiles } from './removeOrphanedFiles.js'
 
 export const CRONTAB = [
+  '*/10 * * * * deleteClosedAccounts',
   '17 * * * * pruneExpiredRows',
   '*/15 * * * * refreshExpiredSubscriptions',
   '37 * * * * removeOrphanedFiles'
@@ -10,6 +12,7 @@ export const CRONTAB = [
 
 export function createTaskList (services) {
   return {
+    deleteClosedAccounts: () => deleteClosedAccounts(services),
     pruneExpiredRows: () => pruneExpiredRows(services.pool),
     refreshExpiredSubscriptions: () => refreshExpiredSubscriptions(services),
     removeOrphanedFiles: () => removeOrphanedFiles(services)

@@ -1,4 +1,5 @@
 import accountRoutes from './account.js'
+import accountSecurityRoutes from './accountSecurity.js'
 import authRoutes from './auth.js'
 import billingRoutes from './billing.js'
 import chartRoutes from './charts.js'
@@ -13,6 +14,7 @@ import threadRoutes from './threads.js'
 
 export const ROUTE_GROUPS = [
   accountRoutes,
+  accountSecurityRoutes,
   authRoutes,
   billingRoutes,
   chartRoutes,

@@ -1,9 +1,11 @@
 import { Header, Screen } from '../../components/ui/index.js'
 import { AppearanceSection } from './sections/AppearanceSection.js'
+import { DataSection } from './sections/DataSection.js'
 import { PicturesSection } from './sections/PicturesSection.js'
 import { PlanSection } from './sections/PlanSection.js'
 import { ProfileSection } from './sections/ProfileSection.js'
 import { RemindersSection } from './sections/RemindersSection.js'
+import { SecuritySection } from './sections/SecuritySection.js'
 import { SignOutSection } from './sections/SignOutSection.js'
 import { SyncSection } from './sections/SyncSection.js'
 
@@ -16,6 +18,8 @@ export default function Settings () {
       <AppearanceSection />
       <PicturesSection />
       <SyncSection />
+      <SecuritySection />
+      <DataSection />
       <SignOutSection />
     </Screen>
   )

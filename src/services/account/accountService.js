@@ -1,5 +1,5 @@
 import { createApi } from '../../api/index.js'
-import { createAccountKeys, decryptVaultKey } from '../../crypto/accountKeys.js'
+import { createAccountKeys, decryptVaultKey, encryptVaultKey } from '../../crypto/accountKeys.js'
 import { KinleafError } from '../../domain/errors.js'
 import { createObservable } from '../../domain/observable.js'
 import { openLibrary } from '../library/openLibrary.js'
@@ -49,6 +49,20 @@ export function createAccountService (adapters, { startsBackgroundWork = true } 
     const { library } = getState()
     updateState({ ...nextState, library: null })
     await library?.close()
+  }
+
+  /** Wipes this device's copy, unsynced changes included. Works offline; the server's session then expires unused. */
+  async function signOut () {
+    // Neither a failed close nor a failed request may prevent the wipe.
+    await Promise.allSettled([closeLibrary({ status: 'loading' })])
+    const revocationPromise = Promise.allSettled([api.account.signOut(), adapters.notifications.cancelAll()])
+    try {
+      await secrets.wipeDevice()
+    } finally {
+      await revocationPromise
+      token = undefined
+      updateState({ status: 'signedOut', user: null })
+    }
   }
 
   const verifyCode = (email, code) => api.account.verifyEmailCode({ email, code, deviceName: adapters.app.deviceName })
@@ -109,24 +123,26 @@ export function createAccountService (adapters, { startsBackgroundWork = true } 
 
     /** Rejects with `wrong_passphrase` or `weak_kdf`. */
     async unlockVault (passphrase) {
+      // Another device may have changed the passphrase since this one signed in. Offline, the stored keys stand.
+      await Promise.allSettled([refreshUser()])
       const user = getUser()
       const vaultKeyBytes = await decryptVaultKey(adapters.crypto, { userId: user.id, passphrase, keys: user.keys })
       await secrets.writeVaultKey(vaultKeyBytes)
       await openUserLibrary(user, vaultKeyBytes)
     },
 
-    /** Wipes this device's copy, unsynced changes included. Works offline; the server's session then expires unused. */
-    async signOut () {
-      // Neither a failed close nor a failed request may prevent the wipe.
-      await Promise.allSettled([closeLibrary({ status: 'loading' })])
-      const revocationPromise = Promise.allSettled([api.account.signOut(), adapters.notifications.cancelAll()])
-      try {
-        await secrets.wipeDevice()
-      } finally {
-        await revocationPromise
-        token = undefined
-        updateState({ status: 'signedOut', user: null })
-      }
+    /** Encrypts only the vault key again, so it needs neither the old passphrase nor any record. */
+    async changePassphrase (passphrase) {
+      const keys = await encryptVaultKey(adapters.crypto, { userId: getUser().id, passphrase, vaultKeyBytes: await secrets.readVaultKey() })
+      await storeUser(await api.account.updateVaultKey(keys))
+    },
+
+    signOut,
+
+    /** Closes the account on the server, then wipes this device. @param {string} code A fresh e-mail code. */
+    async deleteAccount (code) {
+      await api.account.deleteAccount(code)
+      await signOut()
     },
 
     /** Stops background work and closes the database. The session stays. */

@@ -5,6 +5,7 @@ import { localFilesProjection } from '../../storage/localFiles.js'
 import { memoryPeopleProjection } from '../../storage/memoryPeople.js'
 import { createDigestService } from '../digest/digestService.js'
 import { createFaceQueueService } from '../faces/faceQueueService.js'
+import { createExportService } from '../export/exportService.js'
 import { createFacesService } from '../faces/facesService.js'
 import { shareIntentProjection } from '../../storage/shareIntentProjection.js'
 import { createImageConsentService } from '../imageConsent/imageConsentService.js'
@@ -66,5 +67,6 @@ export const SERVICE_FACTORIES = {
   members: createMembersService,
   threads: createThreadsService,
   imports: createImportsService,
+  export: createExportService,
   otherVersions: createOtherVersionsService
 }

@@ -20,7 +20,7 @@ const MAX_CACHE_BYTE_COUNT = 500e6
 const MAX_CONCURRENT_DOWNLOAD_COUNT = 4
 
 /** Players go by the extension. For QuickTime the library's choice is `qt`, which they do not all know. */
-const getExtension = (mimeType) => mimeType === 'video/quicktime' ? 'mov' : mime.getExtension(mimeType) ?? 'bin'
+export const getExtension = (mimeType) => mimeType === 'video/quicktime' ? 'mov' : mime.getExtension(mimeType) ?? 'bin'
 
 /** Calls `callback` with the opened reader or writer, and closes it afterwards. */
 export async function withOpenFile (openPromise, callback) {

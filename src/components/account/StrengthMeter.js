@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
 import { useDeferredValue } from 'react'
 import { useWatch } from 'react-hook-form'
-import { ProgressBar } from '../../../components/ui/index.js'
+import { ProgressBar } from '../ui/index.js'
 
 const LEVELS_BY_SCORE = [
   { detail: 'Very weak', color: 'error', progress: 0.1 },

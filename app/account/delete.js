@@ -1,0 +1,3 @@
+import DeleteAccount from '../../src/screens/DeleteAccount/index.js'
+
+export default DeleteAccount

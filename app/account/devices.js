@@ -1,0 +1,3 @@
+import Devices from '../../src/screens/Devices/index.js'
+
+export default Devices

@@ -1,0 +1,3 @@
+import Export from '../../src/screens/Export/index.js'
+
+export default Export

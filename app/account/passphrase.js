@@ -1,0 +1,3 @@
+import ChangePassphrase from '../../src/screens/ChangePassphrase/index.js'
+
+export default ChangePassphrase

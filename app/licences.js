@@ -1,0 +1,3 @@
+import Licences from '../src/screens/Licences/index.js'
+
+export default Licences

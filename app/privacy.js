@@ -1,0 +1,3 @@
+import Privacy from '../src/screens/Privacy/index.js'
+
+export default Privacy
