@@ -1,4 +1,4 @@
-import { escapeHtml } from './books/escapeHtml.js'
+import escapeHtml from 'escape-html'
 
 /** Returns the page to print. The passphrase is written on it by hand, so it never passes through a printer. */
 export function createRecoverySheetHtml ({ displayName, email }) {

@@ -85,6 +85,7 @@ test('refuses a marriage that ends before it starts', async () => {
 })
 
 test("new records take the tree's collection", async () => {
+  await library.directory.replaceCollections([{ id: 'collection', role: 'editor', state: 'active', problem: null, details: { name: 'Shared' } }])
   await library.records.commit([{ entity: 'tree', id: 'shared', collectionId: 'collection', fields: { name: 'Shared' } }])
 
   await trees.addToTree('shared', { newPeople: parseFamily('Ed Flo').people, relations: parseFamily('Ed+Flo').relations })
