@@ -1,3 +1,4 @@
+import { createChatEventHandler } from './chatEvents.js'
 import { createFakeTransport } from './transport.js'
 import { createFakeRealtime } from './realtime.js'
 import { ROUTE_GROUPS } from './routes/index.js'
@@ -24,6 +25,7 @@ export function createFakeServer () {
   }
   const realtime = createFakeRealtime(state)
   const routes = ROUTE_GROUPS.flatMap((createRoutes) => createRoutes({ state, realtime }))
+  const handleEvent = createChatEventHandler({ state, realtime, routes })
   const { createAxiosAdapter, requests, failNextRequests, loseNextResponses, clearFaults } = createFakeTransport({ state, routes })
 
   return {
@@ -40,7 +42,7 @@ export function createFakeServer () {
     createNetwork: (connectivity = { isOnline: () => true }) => ({
       apiUrl: 'https://api.kinleaf.example',
       axiosAdapter: createAxiosAdapter(connectivity),
-      createSocket: (url, options) => realtime.createSocket(options, connectivity)
+      createSocket: (url, options) => realtime.createSocket(options, connectivity, handleEvent)
     }),
 
     getLatestCode: (email) => state.codesByEmail.get(email.trim().toLowerCase())?.code,

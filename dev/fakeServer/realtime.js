@@ -11,7 +11,7 @@ export function createFakeRealtime (state) {
     socket.emit('disconnect', reason)
   }
 
-  function createSocket ({ auth }, connectivity) {
+  function createSocket ({ auth }, connectivity, handleEvent) {
     const socket = Object.assign(new EventEmitter(), { connected: false, active: false })
 
     function completeHandshake ({ token }) {
@@ -24,7 +24,14 @@ export function createFakeRealtime (state) {
       socket.emit('connect')
     }
 
+    async function emitWithAck (eventName, payload) {
+      if (!socket.connected || !connectivity.isOnline()) throw new Error('operation has timed out')
+      return copyJson(await handleEvent(connectionsBySocket.get(socket).session, eventName, copyJson(payload)))
+    }
+
     return Object.assign(socket, {
+      timeout: () => ({ emitWithAck }),
+
       connect () {
         socket.active = true
         Promise.resolve().then(() => auth(completeHandshake))

@@ -1,6 +1,7 @@
 import helmet from '@fastify/helmet'
 import fastifyPlugin from 'fastify-plugin'
 import authentication from './plugins/authentication.js'
+import chatEvents from './plugins/chatEvents.js'
 import database from './plugins/database.js'
 import errorHandler from './plugins/errorHandler.js'
 import fileStore from './plugins/fileStore.js'
@@ -35,7 +36,7 @@ export const app = fastifyPlugin(async (fastify, { config, mailer, billingStores
   fastify.decorate('config', config)
   fastify.decorate('mailer', mailer)
   fastify.decorate('billingStores', billingStores)
-  for (const plugin of [helmet, errorHandler, validation, openApi, database, fileStore, imageWorkers, authentication, realtime]) {
+  for (const plugin of [helmet, errorHandler, validation, openApi, database, fileStore, imageWorkers, authentication, realtime, chatEvents]) {
     await fastify.register(plugin)
   }
   for (const routeGroup of ROUTE_GROUPS) await fastify.register(routeGroup)

@@ -7,6 +7,8 @@ const RATE_LIMITS = {
   invitationsPerUser: { maxCount: 200, windowSeconds: 24 * HOUR_SECONDS },
   codeRequestsPerEmail: { maxCount: 6, windowSeconds: HOUR_SECONDS },
   codeRequestsPerIp: { maxCount: 30, windowSeconds: HOUR_SECONDS },
+  messagesPerUser: { maxCount: 120, windowSeconds: 60 },
+  gameEventsPerUser: { maxCount: 300, windowSeconds: 60 },
   imagesPerUser: { maxCount: 2000, windowSeconds: HOUR_SECONDS },
   codeChecksPerIp: { maxCount: 100, windowSeconds: HOUR_SECONDS }
 }

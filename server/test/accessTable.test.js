@@ -26,6 +26,8 @@ const createPostReference = () => ({ postId: randomUUID() })
 const SHARED = { create: EDITORS, edit: EDITORS, delete: OWNER }
 const STRUCTURAL = { create: EDITORS, edit: EDITORS, delete: EDITORS }
 const AUTHORED = { create: MEMBERS, edit: [], delete: OWNER }
+/** The table's collection is not a chat. chat.test.js covers one that is. */
+const CHAT_ONLY = { create: [], edit: [], delete: [] }
 const VAULT_ONLY = { create: [], edit: [], delete: [] }
 
 /** Who may create a record in a collection, and who may edit or delete another member's. */
@@ -39,6 +41,7 @@ const ENTITY_TABLE = {
   post: AUTHORED,
   comment: { ...AUTHORED, createReferences: createPostReference },
   reaction: { ...AUTHORED, createReferences: createPostReference },
+  message: CHAT_ONLY,
   face: VAULT_ONLY,
   personNote: VAULT_ONLY,
   reminder: VAULT_ONLY,

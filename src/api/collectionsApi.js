@@ -4,7 +4,7 @@ export function createCollectionsApi (http) {
   return {
     /** @returns {Promise<{ collections: import('./schema.d.ts').Collection[] }>} */
     listCollections: ({ signal } = {}) => http.get('/collections', { signal }),
-    createCollection: ({ id, kind, wrappedKey, encBlob }) => http.post('/collections', { id, kind, wrappedKey, encBlob }),
+    createCollection: ({ id, kind, wrappedKey, encBlob, peerEmail }) => http.post('/collections', { id, kind, wrappedKey, encBlob, peerEmail }),
     updateCollection: (collectionId, { keyVersion, encBlob }) => http.patch(getPath(collectionId), { keyVersion, encBlob }),
 
     /** Rejects with `collection_changed` if the scope is past `version`. */

@@ -1,4 +1,4 @@
-import { assertCanManage, createCollection, createForbiddenError, findOwnMembership, inviteMember, updateCollection } from '../../../server/src/collections/commands.js'
+import { assertCanManage, assertHasOwnerPowers, createCollection, createForbiddenError, findOwnMembership, inviteMember, updateCollection } from '../../../server/src/collections/commands.js'
 import { COMMAND_ROUTES } from '../../../server/src/collections/commandRoutes.js'
 import { presentCollection } from '../../../server/src/collections/presentCollection.js'
 import { ApiError } from '../../../server/src/errors.js'
@@ -47,14 +47,19 @@ export function createCollectionRoutes ({ state, realtime }) {
   }
 
   function addCollection ({ session, body }) {
-    if (state.versionsByScopeId.has(body.id)) throw new ApiError(409, 'collection_exists', `id ${body.id} is taken`)
+    const collection = createCollection({ user: state.usersById.get(session.userId), body })
+    const pairChat = collection.isDirect && [...state.collectionsById.values()].find(({ pairHash }) => pairHash === collection.pairHash)
+    if (state.versionsByScopeId.has(body.id) || (pairChat && pairChat.closedBy !== session.userId)) {
+      throw new ApiError(409, 'collection_exists', `id ${body.id} or the pair of addresses is taken`)
+    }
+    if (pairChat) pairChat.pairHash = null
     state.versionsByScopeId.set(body.id, 0)
-    saveCollection(createCollection({ user: state.usersById.get(session.userId), body }))
+    saveCollection(collection)
   }
 
   function deleteCollection (request) {
     const { user, collection } = readRequest(request)
-    assertCanManage(collection, user)
+    assertHasOwnerPowers(collection, user)
     if (request.query.version !== state.versionsByScopeId.get(collection.id)) throw new ApiError(409, 'collection_changed', 'version is not current')
     for (const [key, record] of state.recordsByKey) {
       if (record.collectionId === collection.id) state.recordsByKey.delete(key)

@@ -1,3 +1,4 @@
+import { createMessageRule } from '../../../server/src/chat/messageRule.js'
 import { ApiError } from '../../../server/src/errors.js'
 import { MAX_BATCH_OP_COUNT, MAX_PAGE_RECORD_COUNT } from '../../../server/src/limits.js'
 import { isAuthorized } from '../../../server/src/sync/authorization.js'
@@ -32,7 +33,7 @@ export function createSyncRoutes ({ state, realtime }) {
       versions: state.versionsByScopeId,
       records: state.recordsByKey,
       appliedResults: appliedResultsByUserId.get(userId),
-      rules: new Map([['media', mediaFiles.loadRule(userId, ops)], ['relation', loadRelationRule(state)]])
+      rules: new Map([['media', mediaFiles.loadRule(userId, ops)], ['message', createMessageRule(userId, state.collectionsById)], ['relation', loadRelationRule(state)]])
     }, ops)
     if (changedRecords.some((record) => record.entity === 'media')) mediaFiles.updateFileUsage()
     for (const collectionId of new Set(changedRecords.map((record) => record.collectionId))) {

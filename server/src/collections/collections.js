@@ -3,6 +3,7 @@ import { lockFiles, updateFileUsage } from '../media/files.js'
 
 const COLLECTIONS_SQL = `
   SELECT id, kind, owner_id AS "ownerId", key_version AS "keyVersion", is_rotation_due AS "isRotationDue",
+    is_direct AS "isDirect", pair_hash AS "pairHash", is_read_only AS "isReadOnly", closed_by AS "closedBy",
     blob_key_version AS "blobKeyVersion", enc_blob AS "encBlob", (extract(epoch FROM created_at) * 1000)::bigint AS "createdAt",
     (
       SELECT json_agg(json_build_object(
@@ -31,22 +32,23 @@ export async function lockCollection (client, collectionId) {
   return (await client.query(`${COLLECTIONS_SQL} WHERE id = $1`, [collectionId])).rows[0]
 }
 
-/** Returns false if the id is taken, by a collection or by a vault. */
-export async function insertCollection (client, { id, ownerId, kind }) {
+/** Returns false if the id is taken, by a collection or by a vault, or if the pair has a direct chat that `ownerId` did not close. */
+export async function insertCollection (client, { id, ownerId, kind, isDirect, pairHash }) {
+  if (isDirect) await client.query('UPDATE collection SET pair_hash = NULL WHERE pair_hash = $1 AND closed_by = $2', [pairHash, ownerId])
   const { rowCount } = await client.query(`
     WITH new_collection AS (
-      INSERT INTO collection (id, owner_id, kind) SELECT $1, $2, $3 WHERE NOT EXISTS (SELECT FROM scope WHERE id = $1)
+      INSERT INTO collection (id, owner_id, kind, is_direct, pair_hash) SELECT $1, $2, $3, $4, $5 WHERE NOT EXISTS (SELECT FROM scope WHERE id = $1)
       ON CONFLICT DO NOTHING RETURNING id
     )
-    INSERT INTO scope (collection_id) SELECT id FROM new_collection`, [id, ownerId, kind])
+    INSERT INTO scope (collection_id) SELECT id FROM new_collection`, [id, ownerId, kind, isDirect, pairHash])
   return rowCount === 1
 }
 
 /** @param {import('./commands.js').StoredCollection} collection */
-export async function saveCollection (client, { id, keyVersion, isRotationDue, blobKeyVersion, encBlob, memberships }) {
+export async function saveCollection (client, { id, keyVersion, isRotationDue, blobKeyVersion, encBlob, isReadOnly, closedBy, memberships }) {
   await client.query(
-    'UPDATE collection SET key_version = $2, is_rotation_due = $3, blob_key_version = $4, enc_blob = $5 WHERE id = $1',
-    [id, keyVersion, isRotationDue, blobKeyVersion, encBlob]
+    'UPDATE collection SET key_version = $2, is_rotation_due = $3, blob_key_version = $4, enc_blob = $5, is_read_only = $6, closed_by = $7 WHERE id = $1',
+    [id, keyVersion, isRotationDue, blobKeyVersion, encBlob, isReadOnly, closedBy]
   )
   await client.query(`
     INSERT INTO membership (collection_id, id, user_id, email, role, state, wrapped_keys)

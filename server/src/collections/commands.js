@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto'
+import { createHash, randomUUID } from 'node:crypto'
 import { ApiError } from '../errors.js'
 import { isAuthorized } from '../sync/authorization.js'
 import { TIERS } from '../tiers.js'
@@ -21,6 +21,10 @@ import { TIERS } from '../tiers.js'
  * @property {string} ownerId
  * @property {number} keyVersion
  * @property {boolean} isRotationDue Whether someone who holds the current key has left.
+ * @property {boolean} isDirect Whether it is a chat between two fixed members.
+ * @property {string | null} pairHash Identifies the two addresses of a direct chat.
+ * @property {boolean} isReadOnly Whether it is a chat that its owner, or either member of a direct one, has left.
+ * @property {string | null} closedBy The id of the user who made it read-only.
  * @property {number} blobKeyVersion
  * @property {string} encBlob
  * @property {number} createdAt
@@ -49,6 +53,14 @@ export function assertCanManage (collection, user) {
   if (!isAuthorized({ userId: user.id, role, action: 'manage' })) throw createForbiddenError(user, collection.id)
 }
 
+/** The creator of a direct chat only invites the other member and grants their keys. */
+export function assertHasOwnerPowers (collection, user) {
+  assertCanManage(collection, user)
+  if (collection.isDirect) throw createForbiddenError(user, collection.id)
+}
+
+const getPairHash = (emails) => createHash('sha256').update([...emails].sort().join('\n')).digest('base64')
+
 function assertKeyVersion (collection, keyVersion) {
   if (keyVersion !== collection.keyVersion) {
     throw new ApiError(409, 'stale_key_version', `keyVersion ${keyVersion} is not the current ${collection.keyVersion}`)
@@ -64,13 +76,16 @@ function getOtherMembership (collection, membershipId) {
 const endMembership = (membership) => Object.assign(membership, { state: 'removed', wrappedKeys: [] })
 
 /** @returns {StoredCollection} */
-export function createCollection ({ user, body: { id, kind, wrappedKey, encBlob } }) {
+export function createCollection ({ user, body: { id, kind, wrappedKey, encBlob, peerEmail } }) {
+  const isDirect = peerEmail !== undefined
+  if (isDirect && kind !== 'chat') throw new ApiError(400, 'invalid_request', `body/peerEmail is not allowed for kind ${kind}`)
+  const chatFields = { isDirect, pairHash: isDirect ? getPairHash([user.email, peerEmail.toLowerCase()]) : null, isReadOnly: false, closedBy: null }
   const membership = { id: randomUUID(), userId: user.id, email: user.email, role: 'owner', state: 'active', wrappedKeys: [wrappedKey] }
-  return { id, kind, ownerId: user.id, keyVersion: 1, isRotationDue: false, blobKeyVersion: 1, encBlob, createdAt: Date.now(), memberships: [membership] }
+  return { id, kind, ownerId: user.id, keyVersion: 1, isRotationDue: false, blobKeyVersion: 1, encBlob, createdAt: Date.now(), memberships: [membership], ...chatFields }
 }
 
 export function updateCollection (collection, { user, body: { keyVersion, encBlob } }) {
-  assertCanManage(collection, user)
+  assertHasOwnerPowers(collection, user)
   assertKeyVersion(collection, keyVersion)
   Object.assign(collection, { blobKeyVersion: keyVersion, encBlob })
 }
@@ -79,6 +94,8 @@ export function updateCollection (collection, { user, body: { keyVersion, encBlo
 export function inviteMember (collection, { user, body: { email, role, keyVersion } }) {
   assertCanManage(collection, user)
   assertKeyVersion(collection, keyVersion)
+  const isPeerInvitation = collection.memberships.length === 1 && collection.pairHash === getPairHash([user.email, email])
+  if (collection.isDirect && !isPeerInvitation) throw createForbiddenError(user, collection.id)
   const liveMemberships = listLiveMemberships(collection)
   if (liveMemberships.some((membership) => membership.email === email)) throw new ApiError(409, 'already_member', 'email is already a member or invited')
   const maxMemberCount = collection.kind === 'chat' ? MAX_CHAT_MEMBER_COUNT : TIERS[user.tier].maxMemberCount
@@ -100,7 +117,7 @@ export function grantKeys (collection, { user, membershipId, body: { userId, wra
 }
 
 export function changeRole (collection, { user, membershipId, body: { role } }) {
-  assertCanManage(collection, user)
+  assertHasOwnerPowers(collection, user)
   getOtherMembership(collection, membershipId).role = role
 }
 
@@ -111,11 +128,12 @@ export function acceptInvitation (collection, { user }) {
   membership.state = 'active'
 }
 
-/** Declines an invitation, or leaves. The owner's device rotates the key at its next sync. */
+/** Declines an invitation, or leaves. The owner's device rotates the key at its next sync. Only a chat's owner can leave. */
 export function leaveCollection (collection, { user }) {
   const membership = findOwnMembership(collection, user)
-  if (!membership || membership.role === 'owner') throw createForbiddenError(user, collection.id)
-  collection.isRotationDue ||= membership.wrappedKeys.length > 0
+  if (!membership || (membership.role === 'owner' && collection.kind !== 'chat')) throw createForbiddenError(user, collection.id)
+  if (!collection.isReadOnly && (collection.isDirect || membership.role === 'owner')) Object.assign(collection, { isReadOnly: true, closedBy: user.id })
+  collection.isRotationDue = !collection.isReadOnly && (collection.isRotationDue || membership.wrappedKeys.length > 0)
   endMembership(membership)
 }
 
@@ -124,7 +142,7 @@ export function leaveCollection (collection, { user }) {
  * A member who is left out of `wrappedKeys` cannot read new records until `grantKeys`.
  */
 export function rotateKey (collection, { user, membershipId, body: { keyVersion, wrappedKeys, encBlob } }) {
-  assertCanManage(collection, user)
+  assertHasOwnerPowers(collection, user)
   assertKeyVersion(collection, keyVersion)
   const wrappedKeysByUserId = new Map(wrappedKeys.map(({ userId, wrappedKey }) => [userId, wrappedKey]))
   if (!wrappedKeysByUserId.has(user.id)) throw new ApiError(400, 'invalid_request', 'body/wrappedKeys must include the owner')

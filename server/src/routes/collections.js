@@ -2,13 +2,13 @@ import { getUser } from '../accounts/users.js'
 import { enforceRateLimit } from '../auth/rateLimit.js'
 import { notifyMembers, runCommand, withLockedCollection } from '../collections/changeCollection.js'
 import { deleteCollection, insertCollection, saveCollection, selectCollectionsOfUser } from '../collections/collections.js'
-import { assertCanManage, createCollection, updateCollection } from '../collections/commands.js'
+import { assertHasOwnerPowers, createCollection, updateCollection } from '../collections/commands.js'
 import { presentCollection } from '../collections/presentCollection.js'
 import { runTransaction } from '../database/pool.js'
 import { ApiError } from '../errors.js'
 import { MAX_BATCH_BYTE_COUNT, MAX_BATCH_OP_COUNT } from '../limits.js'
 import { collectionBlobSchema, collectionKindSchema, collectionParamsSchema, wrappedKeySchema } from '../schemas/collections.js'
-import { base64Schema, countSchema, defineObject, noContentSchema, uuidSchema } from '../schemas/common.js'
+import { base64Schema, countSchema, defineObject, emailSchema, noContentSchema, uuidSchema } from '../schemas/common.js'
 import { entitySchema, keyVersionSchema } from '../schemas/sync.js'
 import { moveRecords } from '../sync/moveRecords.js'
 
@@ -31,14 +31,16 @@ export default async function collectionRoutes (fastify) {
     schema: {
       operationId: 'createCollection',
       summary: 'Create a collection at keyVersion 1',
-      body: defineObject({ id: uuidSchema, kind: collectionKindSchema, wrappedKey: wrappedKeySchema, encBlob: collectionBlobSchema }),
+      body: defineObject({ id: uuidSchema, kind: collectionKindSchema, wrappedKey: wrappedKeySchema, encBlob: collectionBlobSchema }, {
+        peerEmail: { ...emailSchema, description: 'Makes a chat direct: only this address can be invited, and the pair gets no second one' }
+      }),
       response: { 204: noContentSchema }
     }
   }, async ({ session, body }, reply) => {
     await enforceRateLimit(fastify, 'collectionsPerUser', session.userId)
     const collection = createCollection({ user: await getUser(fastify.pool, session.userId), body })
     await runTransaction(fastify.pool, async (client) => {
-      if (!await insertCollection(client, collection)) throw new ApiError(409, 'collection_exists', `id ${body.id} is taken`)
+      if (!await insertCollection(client, collection)) throw new ApiError(409, 'collection_exists', `id ${body.id} or the pair of addresses is taken`)
       await saveCollection(client, collection)
     })
     notifyMembers(fastify.realtime, collection)
@@ -68,7 +70,7 @@ export default async function collectionRoutes (fastify) {
     }
   }, async ({ session: { userId }, params: { collectionId }, query }, reply) => {
     const changedUserIds = await withLockedCollection(fastify, { userId, collectionId }, ({ client, collection, user }) => {
-      assertCanManage(collection, user)
+      assertHasOwnerPowers(collection, user)
       return deleteCollection(client, collectionId, query.version)
     })
     fastify.realtime.emitToUsers(changedUserIds, 'account:changed', {})

@@ -2,6 +2,7 @@ import { KinleafError } from '../errors.js'
 import { face } from './face.js'
 import { media } from './media.js'
 import { memory } from './memory.js'
+import { message } from './message.js'
 import { person } from './person.js'
 import { personNote } from './personNote.js'
 import { relation } from './relation.js'
@@ -26,6 +27,7 @@ export const ENTITIES = {
   comment,
   media,
   memory,
+  message,
   person,
   personNote,
   post,

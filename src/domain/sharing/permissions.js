@@ -1,5 +1,5 @@
 /** Any member writes their own, and only in a collection. */
-export const AUTHORED_ENTITIES = ['post', 'comment', 'reaction']
+export const AUTHORED_ENTITIES = ['post', 'comment', 'reaction', 'message']
 
 /** These can move into a collection, or have copies there. An entity in neither list never leaves the vault. */
 export const SHAREABLE_ENTITIES = ['person', 'memory', 'media', 'tree', 'treeNode', 'relation']

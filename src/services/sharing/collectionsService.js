@@ -38,10 +38,10 @@ export function createCollectionsService (library) {
     return [...memoryIds.map((id) => ({ entity: 'memory', id })), ...mediaItems.map(({ id }) => ({ entity: 'media', id }))]
   }
 
-  /** @param {{ kind?: 'tree' | 'memories' | 'chat', name: string }} values @returns {Promise<string>} The collection's id. */
+  /** @param {{ kind?: 'tree' | 'memories' | 'chat', name: string, peerEmail?: string }} values @returns {Promise<string>} The collection's id. */
   async function createCollection ({ kind = 'memories', ...details }) {
     const id = createId()
-    await api.collections.createCollection({ id, kind, ...await keyService.createFirstKey(id, parseDetails(details)) })
+    await api.collections.createCollection({ id, kind, peerEmail: details.peerEmail, ...await keyService.createFirstKey(id, parseDetails(details)) })
     await sync.synchronize()
     return id
   }

@@ -13,6 +13,8 @@ import { countShareIntents } from '../../storage/shareIntents.js'
  * @property {'awaitingKeys' | 'invited' | 'active'} state
  * @property {number} keyVersion
  * @property {number} createdAt
+ * @property {boolean} isDirect Whether it is a chat between two fixed members.
+ * @property {boolean} isReadOnly Whether it is a chat that takes no more messages.
  * @property {{ name: string, coverMediaId?: string | null }} details Empty while `awaitingKeys`.
  * @property {Member[]} members
  * @property {'owner_changed' | 'key_version_lowered' | 'public_key_changed' | 'wrapped_key_invalid' | null} problem If set, nothing is sent or received.

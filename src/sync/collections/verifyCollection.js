@@ -44,11 +44,11 @@ async function getMembershipState ({ trust, userId }, { id, ownerId, state }, ke
  * @returns {Promise<import('./directory.js').Collection>}
  */
 export async function verifyCollection (context, serverCollection, knownCollection) {
-  const { id, kind, ownerId, keyVersion, createdAt } = serverCollection
+  const { id, kind, ownerId, keyVersion, createdAt, isDirect, isReadOnly } = serverCollection
   const isOwner = ownerId === context.userId
   const members = serverCollection.members.map((member) => ({ ...member, problem: null }))
   const memberRole = serverCollection.role === 'editor' ? 'editor' : 'viewer'
-  const collection = { id, kind, ownerId, keyVersion, createdAt, members, role: isOwner ? 'owner' : memberRole, state: 'invited', details: EMPTY_DETAILS }
+  const collection = { id, kind, ownerId, keyVersion, createdAt, isDirect, isReadOnly, members, role: isOwner ? 'owner' : memberRole, state: 'invited', details: EMPTY_DETAILS }
 
   const storedKeys = await context.trust.getCollectionKeys(id)
   const problem = await findOwnerProblem(context, serverCollection, storedKeys)

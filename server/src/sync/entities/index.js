@@ -2,6 +2,7 @@ import { face } from './face.js'
 import { comment } from './comment.js'
 import { media } from './media.js'
 import { memory } from './memory.js'
+import { message } from './message.js'
 import { person } from './person.js'
 import { personNote } from './personNote.js'
 import { post } from './post.js'
@@ -44,6 +45,7 @@ export const ENTITIES = {
   comment,
   media,
   memory,
+  message,
   person,
   personNote,
   post,
