@@ -7,6 +7,7 @@ import { createBrowserDatabase } from './browserDatabase.js'
 import { browserDocumentPicker } from './browserDocumentPicker.js'
 import { browserFileExport, browserFileTransfer, browserFiles } from './browserFiles.js'
 import { browserImages } from './browserImages.js'
+import { browserLogin } from './browserLogin.js'
 import { browserMediaPicker } from './browserMediaPicker.js'
 import { createBrowserNotifications } from './browserNotifications.js'
 import { BrowserVideoPlayer, browserAudio } from './browserPlayback.js'
@@ -33,6 +34,7 @@ export function createBrowserAdapters ({ apiUrl }) {
     images: browserImages,
     keyStore: createBrowserStore('keyStore'),
     keyValueStore: createBrowserStore('keyValueStore'),
+    loginBrowser: browserLogin,
     mediaPicker: browserMediaPicker,
     printer: browserPrinter,
     network: { apiUrl, fileTransfer: browserFileTransfer, ...createBrowserConnectivity() },

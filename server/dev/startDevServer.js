@@ -9,6 +9,7 @@ import { createSmtpMailer } from '../src/mailer.js'
 import { createTemporaryDatabase, prepareDatabase } from './databases.js'
 import { createDevConfig } from './devConfig.js'
 import { createLocalBillingStore } from './localBillingStore.js'
+import { startLocalIdentityProviders } from './localIdentityProviders.js'
 import { startSmtpServer } from './smtpServer.js'
 
 // Only a preview on this machine may call the API from a browser.
@@ -26,7 +27,7 @@ async function openDatabase (databaseUrl) {
 }
 
 /**
- * Starts the production app with a local SMTP server and billing store, CORS for the preview and relaxed rate limits.
+ * Starts the production app with a local SMTP server, billing store and identity providers, CORS for the preview and relaxed rate limits.
  * @param {object} [options]
  * @param {string} [options.host]
  * @param {number} [options.port] Ephemeral by default.
@@ -36,7 +37,7 @@ async function openDatabase (databaseUrl) {
  * @param {string} [options.logLevel]
  * @param {(line: string) => void} [options.onLog] Receives each log line. By default the log is discarded.
  * @param {(delivery: { email: string, code: string }) => void} [options.onCode] Receives each mailed sign-in code.
- * @returns {Promise<{ url: string, databaseUrl: string, mediaDirectory: string, getLatestCode: (email: string) => string | undefined, close: () => Promise<void> }>}
+ * @returns {Promise<{ url: string, databaseUrl: string, mediaDirectory: string, getLatestCode: (email: string) => string | undefined, setLoginClaims: (claims: object) => void, close: () => Promise<void> }>}
  */
 export async function startDevServer ({ host = '127.0.0.1', port = 0, databaseUrl, mediaDirectory, environment, logLevel = 'info', onLog, onCode } = {}) {
   const database = await openDatabase(databaseUrl)
@@ -48,6 +49,7 @@ export async function startDevServer ({ host = '127.0.0.1', port = 0, databaseUr
     onCode?.({ email, code })
   })
 
+  const { identityProviders, setClaims, close: closeIdentityProviders } = await startLocalIdentityProviders()
   const config = createDevConfig({
     ...environment,
     DATABASE_URL: database.databaseUrl,
@@ -57,22 +59,25 @@ export async function startDevServer ({ host = '127.0.0.1', port = 0, databaseUr
   })
   const fastify = Fastify({ ...getFastifyOptions(config, { write: (line) => onLog?.(line) }), forceCloseConnections: true })
   fastify.register(cors, CORS_OPTIONS)
-  fastify.register(app, { config, mailer: createSmtpMailer(config), billingStores: { appStore: createLocalBillingStore() } })
+  fastify.register(app, { config, mailer: createSmtpMailer(config), billingStores: { appStore: createLocalBillingStore() }, identityProviders })
   fastify.register(backgroundServices)
 
   async function close () {
     await fastify.close()
     await smtpServer.close()
+    await closeIdentityProviders()
     await database.dropDatabase?.()
     if (!mediaDirectory) await rm(config.mediaDirectory, { recursive: true, force: true })
   }
 
   try {
+    config.publicUrl = await fastify.listen({ host, port })
     return {
-      url: await fastify.listen({ host, port }),
+      url: config.publicUrl,
       databaseUrl: database.databaseUrl,
       mediaDirectory: config.mediaDirectory,
       getLatestCode: (email) => codesByEmail.get(normalizeEmail(email)),
+      setLoginClaims: setClaims,
       close
     }
   } catch (error) {

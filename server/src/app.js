@@ -31,11 +31,12 @@ export function getFastifyOptions (config, logStream) {
   }
 }
 
-/** The API. It opens no connection before its first request. Options: `config`, `mailer` and `billingStores`. */
-export const app = fastifyPlugin(async (fastify, { config, mailer, billingStores = {} }) => {
+/** The API. It opens no connection before its first request. Options: `config`, `mailer`, `billingStores` and `identityProviders`. */
+export const app = fastifyPlugin(async (fastify, { config, mailer, billingStores = {}, identityProviders = {} }) => {
   fastify.decorate('config', config)
   fastify.decorate('mailer', mailer)
   fastify.decorate('billingStores', billingStores)
+  fastify.decorate('identityProviders', identityProviders)
   for (const plugin of [helmet, errorHandler, validation, openApi, database, fileStore, imageWorkers, authentication, realtime, chatEvents]) {
     await fastify.register(plugin)
   }

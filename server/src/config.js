@@ -65,6 +65,13 @@ const readGooglePlayConfig = (environment) => readGroup(environment, {
   pushEmail: 'GOOGLE_PLAY_PUSH_EMAIL'
 })
 
+function readLoginConfig (environment) {
+  const googleLogin = readGroup(environment, { clientId: 'GOOGLE_LOGIN_CLIENT_ID', clientSecret: 'GOOGLE_LOGIN_CLIENT_SECRET' })
+  const appleLogin = readGroup(environment, { clientId: 'APPLE_LOGIN_CLIENT_ID', teamId: 'APPLE_LOGIN_TEAM_ID', keyId: 'APPLE_LOGIN_KEY_ID', keyPath: 'APPLE_LOGIN_KEY_PATH' })
+  if (googleLogin || appleLogin) assertVariablesSet(environment, ['PUBLIC_URL'])
+  return { googleLogin, appleLogin, publicUrl: environment.PUBLIC_URL?.replace(/\/$/, ''), returnUrlPattern: /^kinleaf:\/\/welcome$/ }
+}
+
 /** Returns the settings listed in docs/deployment.md. Throws an error that names each missing variable. */
 export function loadConfig (environment) {
   assertVariablesSet(environment, REQUIRED_VARIABLE_NAMES)
@@ -82,6 +89,7 @@ export function loadConfig (environment) {
     s3: readS3Config(environment),
     appStore: readAppStoreConfig(environment),
     googlePlay: readGooglePlayConfig(environment),
+    ...readLoginConfig(environment),
     smtpUrl: environment.SMTP_URL,
     mailFrom: environment.MAIL_FROM,
     codeSecret: environment.CODE_SECRET,

@@ -4,12 +4,13 @@ import { app, backgroundServices, getFastifyOptions } from './app.js'
 import { createBillingStores } from './billing/stores.js'
 import { loadConfig } from './config.js'
 import { createSmtpMailer } from './mailer.js'
+import { createIdentityProviders } from './social/providers.js'
 
 const SHUTDOWN_TIMEOUT_MS = 10_000
 
 const config = loadConfig(process.env)
 const fastify = Fastify(getFastifyOptions(config))
-fastify.register(app, { config, mailer: createSmtpMailer(config), billingStores: createBillingStores(config) })
+fastify.register(app, { config, mailer: createSmtpMailer(config), billingStores: createBillingStores(config), identityProviders: createIdentityProviders(config) })
 fastify.register(backgroundServices)
 
 closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: fastify.log }, async ({ err, signal }) => {

@@ -16,6 +16,7 @@ import { haptics } from './haptics.js'
 import { HtmlView } from './HtmlView.js'
 import { images } from './images.js'
 import { keyStore } from './keyStore.js'
+import { loginBrowser } from './loginBrowser.js'
 import { mediaPicker } from './mediaPicker.js'
 import { createNetwork } from './network.js'
 import { createNotifications, createPushService } from './notifications.js'
@@ -40,6 +41,7 @@ export function createDeviceAdapters () {
     images,
     keyStore,
     keyValueStore: AsyncStorage,
+    loginBrowser,
     mediaPicker,
     printer,
     notifications: createNotifications(),

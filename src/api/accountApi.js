@@ -9,6 +9,11 @@ export function createAccountApi (http) {
     /** @returns {Promise<import('./schema.d.ts').SignInResult>} */
     verifyEmailCode: ({ email, code, deviceName }) => http.post('/auth/email/verify', { email, code, deviceName }),
 
+    /** @returns {Promise<{ providers: ('apple' | 'google')[] }>} */
+    listProviders: () => http.get('/auth/providers'),
+    startSocialLogin: ({ provider, returnUrl, codeChallenge }) => http.post('/auth/social/start', { provider, returnUrl, codeChallenge }),
+    exchangeLoginCode: ({ code, codeVerifier, deviceName }) => http.post('/auth/social/exchange', { code, codeVerifier, deviceName }),
+
     signOut: () => http.post('/auth/sign-out', {}, { timeout: SIGN_OUT_TIMEOUT_MS }),
 
     /** @returns {Promise<User>} */

@@ -66,6 +66,7 @@ export function createAuthRoutes ({ state, realtime }) {
   }
 
   return [
+    { method: 'GET', path: '/auth/providers', isPublic: true, handler: () => ({ providers: [] }) },
     { method: 'GET', path: '/account/sessions', handler: listSessions },
     { method: 'DELETE', path: '/account/sessions/:id', handler: endSession },
     { method: 'POST', path: '/account/delete', handler: deleteAccount },

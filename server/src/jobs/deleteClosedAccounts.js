@@ -1,6 +1,7 @@
 import { deleteCollection } from '../collections/collections.js'
 import { runTransaction } from '../database/pool.js'
 import { lockFiles, updateFileUsage } from '../media/files.js'
+import { revokeIdentities } from '../social/socialLogin.js'
 import { removeOrphanedFiles } from './removeOrphanedFiles.js'
 
 /** Deletes what the user wrote in other people's collections, and puts a removal for each record in its feed. */
@@ -44,9 +45,17 @@ async function deleteAccount (client, userId) {
 
 /** Deletes every row and file of each closed account. An account that fails stays closed, and the next run tries it again. */
 export async function deleteClosedAccounts (services) {
-  const { rows: users } = await services.pool.query('SELECT id FROM app_user WHERE closed_at IS NOT NULL')
+  const { rows: users } = await services.pool.query("SELECT id, closed_at < now() - interval '12 hours' AS is_overdue FROM app_user WHERE closed_at IS NOT NULL")
   const errors = []
-  for (const { id } of users) await runTransaction(services.pool, (client) => deleteAccount(client, id)).catch((error) => errors.push(error))
+  for (const { id, is_overdue: isOverdue } of users) {
+    try {
+      // A provider that keeps failing must not keep the data alive.
+      if (!isOverdue) await revokeIdentities(services, id)
+      await runTransaction(services.pool, (client) => deleteAccount(client, id))
+    } catch (error) {
+      errors.push(error)
+    }
+  }
   if (users.length > 0) await removeOrphanedFiles(services)
   if (errors.length > 0) throw new AggregateError(errors, `${errors.length} of ${users.length} accounts were not deleted: ${errors[0].message}`)
 }

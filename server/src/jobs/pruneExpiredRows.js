@@ -3,7 +3,7 @@ const OP_RESULT_RETENTION_DAYS = 30
 
 export async function pruneExpiredRows (pool) {
   await pool.query('DELETE FROM applied_batch WHERE created_at < now() - make_interval(days => $1)', [OP_RESULT_RETENTION_DAYS])
-  await pool.query('DELETE FROM email_code WHERE expires_at < now()')
-  await pool.query('DELETE FROM session WHERE expires_at < now()')
-  await pool.query('DELETE FROM rate_limit WHERE expires_at < now()')
+  for (const tableName of ['email_code', 'login_code', 'rate_limit', 'session', 'social_login']) {
+    await pool.query(`DELETE FROM ${tableName} WHERE expires_at < now()`)
+  }
 }

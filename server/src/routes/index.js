@@ -9,6 +9,7 @@ import healthRoutes from './health.js'
 import mediaRoutes from './media.js'
 import membershipRoutes from './memberships.js'
 import promptRoutes from './prompts.js'
+import socialLoginRoutes from './socialLogin.js'
 import syncRoutes from './sync.js'
 import threadRoutes from './threads.js'
 
@@ -24,6 +25,7 @@ export const ROUTE_GROUPS = [
   mediaRoutes,
   membershipRoutes,
   promptRoutes,
+  socialLoginRoutes,
   syncRoutes,
   threadRoutes
 ]

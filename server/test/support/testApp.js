@@ -16,12 +16,12 @@ export function setUpDatabase () {
 }
 
 /** Builds an app that records its mail and log, and closes when the test `context` ends. */
-export async function buildTestApp (context, databaseUrl, { relaxesRateLimits, environment, billingStores, plugins = [] } = {}) {
+export async function buildTestApp (context, databaseUrl, { relaxesRateLimits, environment, billingStores, identityProviders, plugins = [] } = {}) {
   const config = createDevConfig({ DATABASE_URL: databaseUrl, LOG_LEVEL: 'trace', ...environment }, { relaxesRateLimits })
   const mailMessages = []
   const logLines = []
   const fastify = Fastify(getFastifyOptions(config, { write: (line) => logLines.push(line) }))
-  fastify.register(app, { config, billingStores, mailer: { sendMail: async (message) => mailMessages.push(message) } })
+  fastify.register(app, { config, billingStores, identityProviders, mailer: { sendMail: async (message) => mailMessages.push(message) } })
   for (const plugin of plugins) fastify.register(plugin)
   context.after(() => fastify.close())
   await fastify.ready()

@@ -1,4 +1,6 @@
 export const ACCOUNT_MESSAGES = {
+  email_not_vouched: 'We couldn’t confirm that address. Continue with e-mail instead, and we’ll send you a code.',
+  social_login_failed: 'That sign-in didn’t finish. Try again, or continue with e-mail.',
   code_invalid: 'That code isn’t right. Check the e-mail and try again.',
   code_expired: 'That code has expired. Send yourself a new one.',
   code_attempts_exceeded: 'Too many wrong tries. Send yourself a new code.',

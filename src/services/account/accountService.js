@@ -4,6 +4,7 @@ import { KinleafError } from '../../domain/errors.js'
 import { createObservable } from '../../domain/observable.js'
 import { openLibrary } from '../library/openLibrary.js'
 import { createDeviceSecrets } from './deviceSecrets.js'
+import { runSocialLogin } from './socialLogin.js'
 
 /**
  * @typedef {object} AccountState
@@ -65,6 +66,12 @@ export function createAccountService (adapters, { startsBackgroundWork = true } 
     }
   }
 
+  async function startSession (session) {
+    await secrets.wipeDevice()
+    token = session.token
+    await storeUser(session.user)
+  }
+
   const verifyCode = (email, code) => api.account.verifyEmailCode({ email, code, deviceName: adapters.app.deviceName })
 
   return {
@@ -85,11 +92,14 @@ export function createAccountService (adapters, { startsBackgroundWork = true } 
     requestCode: (email) => api.account.requestEmailCode(email),
 
     /** Rejects with `code_invalid`, `code_expired`, `code_attempts_exceeded` or `rate_limited`. */
-    async signIn (email, code) {
-      const session = await verifyCode(email, code)
-      await secrets.wipeDevice()
-      token = session.token
-      await storeUser(session.user)
+    signIn: async (email, code) => startSession(await verifyCode(email, code)),
+
+    listProviders: () => api.account.listProviders(),
+
+    /** Does nothing if the user cancels. */
+    async signInWithProvider (provider) {
+      const session = await runSocialLogin(adapters, api, provider)
+      if (session) await startSession(session)
     },
 
     /** Replaces a session that the server ended, and keeps the device's data and queue. */

@@ -1,0 +1,3 @@
+<!doctype html>
+<title>Kinleaf</title>
+<script>opener.postMessage({ loginReturnUrl: location.href }, location.origin)</script>
