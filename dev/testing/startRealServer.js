@@ -8,10 +8,11 @@ const ENTRY_PATH = resolve('server/dev/childProcess.js')
 
 /**
  * Starts the real server on a temporary database, in a child process because Jest cannot load its ES module dependencies.
+ * @param {{ dumpPath?: string, mediaDirectory?: string }} [options] See `startDevServer`.
  * @returns {Promise<{ url: string, databaseUrl: string, mediaDirectory: string, getLatestCode: (email: string) => Promise<string>, getLog: () => Promise<string>, close: () => Promise<void> }>}
  */
-export async function startRealServer () {
-  const child = fork(ENTRY_PATH, { execArgv: [] })
+export async function startRealServer (options = {}) {
+  const child = fork(ENTRY_PATH, [JSON.stringify(options)], { execArgv: [] })
   const exitPromise = once(child, 'exit')
   const enqueue = pLimit(1)
 

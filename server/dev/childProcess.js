@@ -1,10 +1,10 @@
 // Entry for child_process.fork: runs a dev server on a temporary database until the parent disconnects.
-// An optional argument is a JSON object of further configuration variables.
+// An optional argument is a JSON object of options for startDevServer.
 import { startDevServer } from './startDevServer.js'
 
-const environment = JSON.parse(process.argv[2] ?? '{}')
+const options = JSON.parse(process.argv[2] ?? '{}')
 const logLines = []
-const { url, databaseUrl, mediaDirectory, getLatestCode, close } = await startDevServer({ environment, onLog: (line) => logLines.push(line) })
+const { url, databaseUrl, mediaDirectory, getLatestCode, close } = await startDevServer({ ...options, onLog: (line) => logLines.push(line) })
 const methods = { getLatestCode, getLog: () => logLines.join('') }
 
 process.on('message', ({ methodName, argument }) => process.send({ value: methods[methodName](argument) }))

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process'
 import { randomBytes } from 'node:crypto'
 import { existsSync } from 'node:fs'
 import { userInfo } from 'node:os'
@@ -49,11 +50,17 @@ export async function prepareDatabase (databaseUrl) {
   await migrateDatabase(databaseUrl)
 }
 
-/** Creates a migrated database with a random name, on the server of `getDatabaseUrl()`. */
-export async function createTemporaryDatabase () {
+async function restoreDump (databaseUrl, dumpPath) {
+  await queryMaintenanceDatabase(databaseUrl, `CREATE DATABASE ${getQuotedName(databaseUrl)}`)
+  execFileSync('psql', ['--dbname', databaseUrl, '--quiet', '--set', 'ON_ERROR_STOP=1', '--file', dumpPath])
+}
+
+/** Creates a migrated database with a random name, on the server of `getDatabaseUrl()`. With `dumpPath`, it starts from that SQL dump. */
+export async function createTemporaryDatabase (dumpPath) {
   const databaseUrl = replaceDatabaseName(getDatabaseUrl(), `kinleaf_test_${randomBytes(6).toString('hex')}`)
   const dropDatabase = () => queryMaintenanceDatabase(databaseUrl, `DROP DATABASE IF EXISTS ${getQuotedName(databaseUrl)} WITH (FORCE)`)
   try {
+    if (dumpPath) await restoreDump(databaseUrl, dumpPath)
     await prepareDatabase(databaseUrl)
   } catch (error) {
     await dropDatabase()

@@ -11,7 +11,7 @@ const CHUNK = randomBytes(1e6)
 const CHUNK_COUNT = 500
 
 async function measureStore (storeName, environment = {}) {
-  const child = fork(new URL('childProcess.js', import.meta.url), [JSON.stringify(environment)])
+  const child = fork(new URL('childProcess.js', import.meta.url), [JSON.stringify({ environment })])
   const [{ url }] = await once(child, 'message')
   const readMegabytes = (name) => readFileSync(`/proc/${child.pid}/status`, 'utf8').match(new RegExp(`${name}:\\s+(\\d+)`))[1] * 1024 / 1e6
   const postJson = (path, body, headers) => fetch(url + path, { method: 'POST', body: JSON.stringify(body), headers: { 'content-type': 'application/json', ...headers } })

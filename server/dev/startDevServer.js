@@ -20,8 +20,8 @@ const CORS_OPTIONS = {
   maxAge: 600
 }
 
-async function openDatabase (databaseUrl) {
-  if (!databaseUrl) return createTemporaryDatabase()
+async function openDatabase (databaseUrl, dumpPath) {
+  if (!databaseUrl) return createTemporaryDatabase(dumpPath)
   await prepareDatabase(databaseUrl)
   return { databaseUrl }
 }
@@ -32,6 +32,7 @@ async function openDatabase (databaseUrl) {
  * @param {string} [options.host]
  * @param {number} [options.port] Ephemeral by default.
  * @param {string} [options.databaseUrl] Created if missing, and migrated. By default a temporary database, which `close` drops.
+ * @param {string} [options.dumpPath] An SQL dump that the temporary database starts from.
  * @param {string} [options.mediaDirectory] By default a temporary directory, which `close` removes.
  * @param {Record<string, string>} [options.environment] Further configuration variables, such as those of an S3 store.
  * @param {string} [options.logLevel]
@@ -39,8 +40,8 @@ async function openDatabase (databaseUrl) {
  * @param {(delivery: { email: string, code: string }) => void} [options.onCode] Receives each mailed sign-in code.
  * @returns {Promise<{ url: string, databaseUrl: string, mediaDirectory: string, getLatestCode: (email: string) => string | undefined, setLoginClaims: (claims: object) => void, close: () => Promise<void> }>}
  */
-export async function startDevServer ({ host = '127.0.0.1', port = 0, databaseUrl, mediaDirectory, environment, logLevel = 'info', onLog, onCode } = {}) {
-  const database = await openDatabase(databaseUrl)
+export async function startDevServer ({ host = '127.0.0.1', port = 0, databaseUrl, dumpPath, mediaDirectory, environment, logLevel = 'info', onLog, onCode } = {}) {
+  const database = await openDatabase(databaseUrl, dumpPath)
   const codesByEmail = new Map()
   const smtpServer = await startSmtpServer(({ to: email, text }) => {
     const code = text.match(/\b\d{6}\b/)?.[0]
