@@ -1,5 +1,6 @@
 import { createAccountService } from '../../src/services/account/accountService.js'
 import { createNodeAdapters } from '../adapters/nodeAdapters.js'
+import { seedChat } from './seedChat.js'
 import { seedFaces } from './seedFaces.js'
 import { seedFamily } from './seedFamily.js'
 import { seedSharing } from './seedSharing.js'
@@ -46,6 +47,7 @@ export async function seedDemo (server) {
   const treeId = await seedTree(maja, family.personIdsByKey)
   await backdateMemories(maja)
   await seedSharing({ maja, nils, rosa }, { ...family, treeId })
+  await seedChat({ maja, nils, rosa })
 
   for (const library of [maja, nils, rosa]) {
     await library.sync.synchronize()

@@ -1,3 +1,4 @@
+import { connectSocket, savePeopleWithPortraits } from '../testing/chat.js'
 import { createAsset, savePhotoMemory } from '../testing/createAssets.js'
 import { createEmbedding, savePhotoWithFaces } from '../testing/createFaces.js'
 
@@ -16,6 +17,14 @@ export const MARKER_WRITERS = [
   async function writeReminders ({ memories, people, reminders }) {
     await memories.saveMemory({ reminder: { date: MARKER_DATES[0], time: '08:00' } })
     await reminders.setPersonMuted(await people.savePerson({ name: MARKER_TEXT }), true)
+  },
+  async function writeChatAndGame (library) {
+    await connectSocket(library)
+    const { chatId } = await library.chats.createGroup({ name: MARKER_TEXT, emails: [] })
+    await library.messages.saveDraft(chatId, MARKER_TEXT)
+    await library.messages.sendMessage(chatId, { body: MARKER_TEXT })
+    await savePeopleWithPortraits(library, ['A', 'B', 'C', 'D'].map((initial) => `${initial} ${MARKER_TEXT}`))
+    await library.game.prepareChallenge(await library.chats.openDirectChat('friend@example.org'), await library.game.createGame('match', 1))()
   },
   async function writeMedia (library) {
     const memory = await savePhotoMemory(library, { caption: MARKER_TEXT })

@@ -13,8 +13,10 @@ import { IconButton, TextField } from './ui/index.js'
  * @param {(value: string) => void} props.onChange
  * @param {() => void} props.onSend
  * @param {import('react').ReactNode} [props.accessory] Shown above the field.
+ * @param {import('react').ReactNode} [props.leading] A button before the field.
+ * @param {boolean} [props.canSend] By default, whether there is text.
  */
-export function Composer ({ label, value, onChange, onSend, accessory, inputRef, children }) {
+export function Composer ({ label, value, onChange, onSend, canSend = value.trim() !== '', accessory, leading, inputRef, children }) {
   const styles = useStyles(createStyles)
   const insets = useSafeAreaInsets()
   return (
@@ -23,6 +25,7 @@ export function Composer ({ label, value, onChange, onSend, accessory, inputRef,
       <View style={[styles.bar, { marginBottom: insets.bottom }]}>
         {accessory}
         <View style={styles.row}>
+          {leading}
           <TextField
             ref={inputRef}
             label={label}
@@ -36,7 +39,7 @@ export function Composer ({ label, value, onChange, onSend, accessory, inputRef,
             style={styles.fill}
             inputStyle={styles.input}
           />
-          <IconButton variant='filled' icon='arrow-up' label='Send' size={48} isDisabled={value.trim() === ''} onPress={onSend} />
+          <IconButton variant='filled' icon='arrow-up' label='Send' size={48} isDisabled={!canSend} onPress={onSend} />
         </View>
       </View>
     </KeyboardAvoidingView>

@@ -34,8 +34,10 @@ beforeAll(async () => {
   const recordingServer = { ...server, createNetwork: () => ({ apiUrl: server.url, axiosAdapter }) }
   const { library } = await signUpDevice(recordingServer, { passphrase: PASSPHRASE, adapters: { keyValueStore: { ...store, setItem } } })
 
+  library.socket.onAnyOutgoing((eventName, payload) => requestTexts.push(JSON.stringify(payload)))
   for (const writeMarkers of MARKER_WRITERS) await writeMarkers(library, server)
   await library.sync.synchronize()
+  library.socket.disconnect()
 })
 
 afterAll(() => server.close())

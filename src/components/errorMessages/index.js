@@ -1,5 +1,6 @@
 import { ACCOUNT_MESSAGES } from './account.js'
 import { BILLING_MESSAGES } from './billing.js'
+import { CHAT_MESSAGES } from './chat.js'
 import { GENERAL_MESSAGES } from './general.js'
 import { IMAGE_MESSAGES } from './images.js'
 import { IMPORT_MESSAGES } from './imports.js'
@@ -16,6 +17,7 @@ const MESSAGES_BY_CODE = {
   ...IMAGE_MESSAGES,
   ...MEDIA_MESSAGES,
   ...SHARING_MESSAGES,
+  ...CHAT_MESSAGES,
   ...IMPORT_MESSAGES,
   ...BILLING_MESSAGES,
   ...ACCOUNT_MESSAGES

@@ -3,7 +3,9 @@ import { useDrawerStatus } from 'expo-router/drawer'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useAccountState, useAdapters } from '../../hooks/index.js'
+import { useUnreadCount } from '../../hooks/useChats.js'
 import { useStyles, useTheme } from '../../theme/index.js'
+import { UnreadBadge, formatUnreadLabel } from '../chat/UnreadBadge.js'
 import { Icon, Text, Touchable } from '../ui/index.js'
 import { DRAWER_ENTRIES } from './drawerEntries.js'
 import { ThemeModeSwitch } from './ThemeModeSwitch.js'
@@ -16,6 +18,7 @@ export function DrawerContent ({ state, navigation }) {
   const router = useRouter()
   const { app } = useAdapters()
   const { user } = useAccountState()
+  const unreadCount = useUnreadCount()
   const isOpen = useDrawerStatus() === 'open'
 
   function openEntry (entry) {
@@ -36,10 +39,12 @@ export function DrawerContent ({ state, navigation }) {
       <View role='navigation' style={styles.entries}>
         {DRAWER_ENTRIES.map((entry) => {
           const isSelected = entry.routeName === state.routes[state.index].name
+          const badgeCount = entry.hasUnreadBadge ? unreadCount : 0
           return (
-            <Touchable key={entry.href} aria-selected={isSelected} onPress={() => openEntry(entry)} style={[styles.entry, isSelected && styles.selected]}>
+            <Touchable key={entry.href} aria-label={formatUnreadLabel(entry.label, badgeCount)} aria-selected={isSelected} onPress={() => openEntry(entry)} style={[styles.entry, isSelected && styles.selected]}>
               <Icon name={isSelected ? entry.icon : `${entry.icon}-outline`} color={isSelected ? 'primary' : 'textSecondary'} />
               <Text variant={isSelected ? 'bodyStrong' : 'body'} color={isSelected ? 'primary' : 'textPrimary'} style={styles.label}>{entry.label}</Text>
+              <UnreadBadge count={badgeCount} />
             </Touchable>
           )
         })}

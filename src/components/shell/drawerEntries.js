@@ -5,5 +5,7 @@ export const DRAWER_ENTRIES = [
   { routeName: 'faces', href: '/faces', label: 'Faces', icon: 'happy' },
   { routeName: 'collections', href: '/collections', label: 'Collections', icon: 'folder-open' },
   { routeName: 'reminders', href: '/reminders', label: 'Reminders', icon: 'notifications' },
+  { routeName: 'chats', href: '/chats', label: 'Chats', icon: 'chatbubble-ellipses', hasUnreadBadge: true },
+  { routeName: 'game', href: '/game', label: 'Game', icon: 'extension-puzzle' },
   { routeName: 'settings', href: '/settings', label: 'Settings', icon: 'settings' }
 ]

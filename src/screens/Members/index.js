@@ -25,14 +25,14 @@ function MemberList ({ collection }) {
   const { user } = useAccountState()
   const [isInviting, setIsInviting] = useState(false)
   const [verification, setVerification] = useState({ member: null, isOpen: false })
-  const isOwner = collection.role === 'owner'
+  const isOwner = collection.role === 'owner' && !collection.isDirect
   const { name: planName, maxMemberCount } = TIERS[user.tier]
 
   const header = (
     <View style={styles.header}>
-      <Text role='heading' variant='title'>{collection.details.name}</Text>
+      <Text role='heading' variant='title'>{collection.isDirect ? 'Just the two of you' : collection.details.name}</Text>
       <Text variant='secondary'>
-        {isOwner ? `${collection.members.length} of ${maxMemberCount} members on your ${planName} plan. ` : ''}Only these people can read it. Kinleaf can’t.
+        {isOwner && collection.kind !== 'chat' ? `${collection.members.length} of ${maxMemberCount} members on your ${planName} plan. ` : ''}Only these people can read it. Kinleaf can’t.
       </Text>
       <SharingProgress collectionId={collection.id} />
     </View>

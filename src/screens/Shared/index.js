@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router'
 import { View } from 'react-native'
+import { ChatsButton } from '../../components/chat/ChatsButton.js'
 import { InvitationCard } from '../../components/sharing/InvitationCard.js'
 import { PostFeed } from '../../components/sharing/PostFeed.js'
 import { EmptyState, Header, IconButton, Screen } from '../../components/ui/index.js'
@@ -13,6 +14,7 @@ export default function Shared () {
   const canPost = useOpenCollections().length > 0
   const writePost = () => router.push('/post/new')
 
+  const headerButtons = <>{canPost && <IconButton icon='create-outline' label='New post' onPress={writePost} />}<ChatsButton /></>
   const header = (
     <View style={{ gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: invitations.length > 0 ? spacing.md : 0 }}>
       {invitations.map((collection) => <InvitationCard key={collection.id} collection={collection} />)}
@@ -38,7 +40,7 @@ export default function Shared () {
       )
 
   return (
-    <Screen header={<Header title='Shared' leading='menu' trailing={canPost && <IconButton icon='create-outline' label='New post' onPress={writePost} />} />}>
+    <Screen header={<Header title='Shared' leading='menu' trailing={headerButtons} />}>
       {canPost || invitations.length > 0 ? <PostFeed header={header} emptyState={canPost && emptyState} bottomInset={sizes.tabScreenInset} /> : emptyState}
     </Screen>
   )

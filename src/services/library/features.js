@@ -4,6 +4,9 @@ import { faceQueueProjection } from '../../storage/faceQueue.js'
 import { localFilesProjection } from '../../storage/localFiles.js'
 import { memoryPeopleProjection } from '../../storage/memoryPeople.js'
 import { createDigestService } from '../digest/digestService.js'
+import { createChatsService } from '../chat/chatsService.js'
+import { createMessagesService } from '../chat/messagesService.js'
+import { createGameService } from '../game/gameService.js'
 import { createFaceQueueService } from '../faces/faceQueueService.js'
 import { createExportService } from '../export/exportService.js'
 import { createFacesService } from '../faces/facesService.js'
@@ -66,6 +69,9 @@ export const SERVICE_FACTORIES = {
   collections: createCollectionsService,
   members: createMembersService,
   threads: createThreadsService,
+  chats: createChatsService,
+  messages: createMessagesService,
+  game: createGameService,
   imports: createImportsService,
   export: createExportService,
   otherVersions: createOtherVersionsService

@@ -1,6 +1,7 @@
 import { anniversaries } from './anniversaries.js'
 import { faceQueue } from './faceQueue.js'
 import { localFiles } from './localFiles.js'
+import { messageIndex } from './messageIndex.js'
 import { records } from './records.js'
 import { relationIndexes } from './relationIndexes.js'
 import { search } from './search.js'
@@ -14,5 +15,6 @@ export const MIGRATIONS = [
   faceQueue,
   relationIndexes,
   shareIntents,
-  anniversaries
+  anniversaries,
+  messageIndex
 ]

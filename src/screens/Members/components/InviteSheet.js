@@ -7,15 +7,17 @@ import { useAction, useLibrary } from '../../../hooks/index.js'
 
 const ROLE_OPTIONS = [{ value: 'viewer', label: 'Viewer' }, { value: 'editor', label: 'Editor' }]
 const ROLE_HINTS = { viewer: 'Can read, comment, react and start threads.', editor: 'Can also add and change things, but can’t invite anyone.' }
+const FULL_GROUP_MESSAGE = 'A group holds up to 100 people, and this one is full.'
 const INVALID_EMAIL_MESSAGE = 'Enter an e-mail address, like rosa@example.org.'
 
 export function InviteSheet ({ collection, isOpen, onClose }) {
   const router = useRouter()
   const { members } = useLibrary()
   const [email, setEmail] = useState('')
-  const [role, setRole] = useState('viewer')
+  const isChat = collection.kind === 'chat'
+  const [role, setRole] = useState(isChat ? 'editor' : 'viewer')
   const [error, setError] = useState(null)
-  const isOverLimit = error?.code === 'member_limit_exceeded'
+  const isOverLimit = !isChat && error?.code === 'member_limit_exceeded'
 
   const invite = useAction(async () => {
     if (!z.email().safeParse(email.trim()).success) return setError({ text: INVALID_EMAIL_MESSAGE })
@@ -24,7 +26,7 @@ export function InviteSheet ({ collection, isOpen, onClose }) {
     showToast(isMailSent ? 'Invitation sent' : 'Invited, but the e-mail couldn’t be sent. Let them know yourself.', { tone: isMailSent ? 'success' : 'info' })
     setEmail('')
     onClose()
-  }, { onError: (cause) => setError({ code: cause.code, text: getErrorMessage(cause) }) })
+  }, { onError: (cause) => setError({ code: cause.code, text: isChat && cause.code === 'member_limit_exceeded' ? FULL_GROUP_MESSAGE : getErrorMessage(cause) }) })
 
   function openPlans () {
     onClose()
@@ -34,9 +36,9 @@ export function InviteSheet ({ collection, isOpen, onClose }) {
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title='Invite someone'>
       <TextField label='E-mail address' inputMode='email' autoCapitalize='none' autoCorrect={false} value={email} onChangeText={setEmail} error={isOverLimit ? undefined : error?.text} hint='They don’t need to have Kinleaf yet.' />
-      <SegmentedControl label='Role' options={ROLE_OPTIONS} value={role} onChange={setRole} />
-      <Text variant='secondary'>{ROLE_HINTS[role]}</Text>
-      <SharingExplainer kind={collection.kind} />
+      {!isChat && <SegmentedControl label='Role' options={ROLE_OPTIONS} value={role} onChange={setRole} />}
+      <Text variant='secondary'>{isChat ? 'They’ll be able to read the earlier messages too.' : ROLE_HINTS[role]}</Text>
+      {!isChat && <SharingExplainer kind={collection.kind} />}
       {isOverLimit && <Banner icon='people-outline' message={error.text} action={{ label: 'See plans', onPress: openPlans }} />}
       <Button label='Send invitation' isLoading={invite.isPending} onPress={invite.run} />
     </Sheet>

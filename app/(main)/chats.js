@@ -1,0 +1,3 @@
+import Chats from '../../src/screens/Chats/index.js'
+
+export default Chats

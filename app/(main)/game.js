@@ -1,0 +1,3 @@
+import Game from '../../src/screens/Game/index.js'
+
+export default Game

@@ -1,0 +1,3 @@
+import Challenge from '../../src/screens/Challenge/index.js'
+
+export default Challenge

@@ -1,0 +1,3 @@
+import NewChallenge from '../../src/screens/NewChallenge/index.js'
+
+export default NewChallenge

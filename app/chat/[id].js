@@ -1,0 +1,3 @@
+import Chat from '../../src/screens/Chat/index.js'
+
+export default Chat

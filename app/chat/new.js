@@ -1,0 +1,3 @@
+import NewChat from '../../src/screens/NewChat/index.js'
+
+export default NewChat

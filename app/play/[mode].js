@@ -1,0 +1,3 @@
+import Play from '../../src/screens/Play/index.js'
+
+export default Play
