@@ -1,4 +1,5 @@
 import { connectSocket, savePeopleWithPortraits } from '../testing/chat.js'
+import { loadBook } from '../testing/books.js'
 import { createAsset, savePhotoMemory } from '../testing/createAssets.js'
 import { createEmbedding, savePhotoWithFaces } from '../testing/createFaces.js'
 
@@ -7,6 +8,11 @@ export const MARKER_DATES = ['1873-04-19', '1941-11-27']
 
 /** Each feature has one function that writes the markers into every field that it stores. */
 export const MARKER_WRITERS = [
+  async function writeBook (library) {
+    const personId = await library.people.savePerson({ name: MARKER_TEXT, birthDate: MARKER_DATES[0] })
+    const collectionId = await library.collections.createCollection({ name: MARKER_TEXT })
+    await library.books.shareBook({ ...await loadBook(library, 'person', personId), collectionId })
+  },
   async function writeSharing ({ collections, memories, threads }) {
     const collectionId = await collections.createCollection({ name: MARKER_TEXT })
     await collections.updateDetails(collectionId, { name: `${MARKER_TEXT} renamed` })

@@ -35,6 +35,7 @@ const ENTITY_TABLE = {
   person: SHARED,
   memory: SHARED,
   tree: SHARED,
+  book: SHARED,
   media: { ...SHARED, createReferences: () => ({ kind: 'photo', fileIds: [randomUUID()] }) },
   treeNode: { ...STRUCTURAL, createReferences: () => ({ treeId: randomUUID() }) },
   relation: { ...STRUCTURAL, createReferences: () => ({ treeId: randomUUID(), kind: 'spouse', fromPersonId: randomUUID(), toPersonId: randomUUID() }) },

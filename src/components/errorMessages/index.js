@@ -1,6 +1,7 @@
 import { ACCOUNT_MESSAGES } from './account.js'
 import { BILLING_MESSAGES } from './billing.js'
 import { CHAT_MESSAGES } from './chat.js'
+import { BOOK_MESSAGES } from './books.js'
 import { GENERAL_MESSAGES } from './general.js'
 import { IMAGE_MESSAGES } from './images.js'
 import { IMPORT_MESSAGES } from './imports.js'
@@ -14,6 +15,7 @@ const FALLBACK_MESSAGE = 'Something went wrong. Please try again.'
 const MESSAGES_BY_CODE = {
   ...GENERAL_MESSAGES,
   ...TREE_MESSAGES,
+  ...BOOK_MESSAGES,
   ...IMAGE_MESSAGES,
   ...MEDIA_MESSAGES,
   ...SHARING_MESSAGES,

@@ -1,4 +1,5 @@
 import { KinleafError } from '../errors.js'
+import { book } from './book.js'
 import { face } from './face.js'
 import { media } from './media.js'
 import { memory } from './memory.js'
@@ -23,6 +24,7 @@ import { treeNode } from './treeNode.js'
 
 /** @type {Record<string, EntityDefinition>} */
 export const ENTITIES = {
+  book,
   face,
   comment,
   media,

@@ -2,7 +2,7 @@
 export const AUTHORED_ENTITIES = ['post', 'comment', 'reaction', 'message']
 
 /** These can move into a collection, or have copies there. An entity in neither list never leaves the vault. */
-export const SHAREABLE_ENTITIES = ['person', 'memory', 'media', 'tree', 'treeNode', 'relation']
+export const SHAREABLE_ENTITIES = ['person', 'memory', 'media', 'tree', 'treeNode', 'relation', 'book']
 
 const STRUCTURAL_ENTITIES = ['treeNode', 'relation']
 

@@ -53,6 +53,7 @@ const DESCRIPTIONS_BY_ENTITY = {
       People: memory.personIds.map((personId) => personNamesById.get(personId)).filter(Boolean).join(', ')
     })
   },
+  book: { label: 'Book', icon: 'book-outline', getTitle: (book) => book.title },
   face: { label: 'Face in a photo', icon: 'scan-outline', getTitle: (face, personNamesById) => personNamesById.get(face.personId) },
   media: { label: 'Photo or recording', icon: 'image-outline', getTitle: (media) => media.caption },
   tree: { label: 'Family tree', icon: 'git-network-outline', getTitle: (tree) => tree.name, getValuesByLabel: (tree) => ({ Name: tree.name }) },

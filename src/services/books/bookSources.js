@@ -1,19 +1,19 @@
 import { getYear } from '../../domain/dates/calendarDate.js'
 import { groupBy } from '../../domain/trees/multimap.js'
-import { selectMemoryIdsOfPerson } from '../../storage/memoryPeople.js'
+import { selectTimelineMemories } from '../../storage/memoryTimeline.js'
 
 const MIN_MEMORY_COUNT_PER_YEAR = 5
+/** A tilde sorts after every sort key, and SQLite reads a negative limit as none. */
+const WHOLE_TIMELINE = { beforeSortKey: '~', limit: -1 }
 
 export function createBookSources ({ database, directory, records, collections, media, memories, people, trees }) {
   const groupMemoriesByYear = async () => groupBy((await records.list('memory')).filter((memory) => getYear(memory.date)), (memory) => getYear(memory.date))
 
   async function loadPeopleContent (members) {
-    const memoryIds = new Set()
-    for (const { id } of members) {
-      for (const memoryId of await selectMemoryIdsOfPerson(database, id)) memoryIds.add(memoryId)
-    }
-    const mediaByPersonId = await media.groupMediaByParent(members.map((person) => person.id))
-    return { people: members.map((person) => ({ ...person, media: mediaByPersonId.get(person.id) })), memories: await memories.getMemories([...memoryIds]) }
+    const personIds = members.map((person) => person.id)
+    const memoryRows = await selectTimelineMemories(database, { personIds, ...WHOLE_TIMELINE })
+    const mediaByPersonId = await media.groupMediaByParent(personIds)
+    return { people: members.map((person) => ({ ...person, media: mediaByPersonId.get(person.id) })), memories: await memories.getMemories(memoryRows.map((row) => row.id)) }
   }
 
   const loadersByType = new Map(Object.entries({

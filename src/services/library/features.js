@@ -7,6 +7,7 @@ import { createDigestService } from '../digest/digestService.js'
 import { createChatsService } from '../chat/chatsService.js'
 import { createMessagesService } from '../chat/messagesService.js'
 import { createGameService } from '../game/gameService.js'
+import { createBooksService } from '../books/booksService.js'
 import { createFaceQueueService } from '../faces/faceQueueService.js'
 import { createExportService } from '../export/exportService.js'
 import { createFacesService } from '../faces/facesService.js'
@@ -72,6 +73,7 @@ export const SERVICE_FACTORIES = {
   chats: createChatsService,
   messages: createMessagesService,
   game: createGameService,
+  books: createBooksService,
   imports: createImportsService,
   export: createExportService,
   otherVersions: createOtherVersionsService

@@ -1,3 +1,4 @@
+import { book } from './book.js'
 import { face } from './face.js'
 import { comment } from './comment.js'
 import { media } from './media.js'
@@ -41,6 +42,7 @@ import { treeNode } from './treeNode.js'
  * @type {Record<string, EntityDefinition>}
  */
 export const ENTITIES = {
+  book,
   face,
   comment,
   media,

@@ -31,6 +31,7 @@ export function CollectionMenuButton ({ collection }) {
 
   const actions = [
     { label: 'Copy link', icon: 'link-outline', onPress: () => copyLink.run(`/collection/${id}`) },
+    { label: 'Make a book', icon: 'book-outline', onPress: () => router.push(`/book/collection/${id}`) },
     role === 'owner' && { label: 'Name and cover', icon: 'create-outline', onPress: () => router.push(`/collection/${id}/edit`) },
     { label, icon: role === 'owner' ? 'trash-outline' : 'exit-outline', isDestructive: true, onPress: endMembership.run }
   ].filter(Boolean)

@@ -48,6 +48,7 @@ export function AboutTab ({ person, header }) {
         </View>
         <View style={styles.tags}><CollectionChips collections={person.collections} /></View>
         <Button variant='secondary' icon='create-outline' label={person.canEdit ? 'Add or change details' : 'Your private notes'} onPress={() => router.push(`/person/${person.id}/edit`)} />
+        <Button variant='secondary' icon='book-outline' label='Make a book' onPress={() => router.push(`/book/person/${person.id}`)} style={styles.bookButton} />
         {person.canDelete && <Button variant='destructiveText' label='Delete this person' onPress={() => deletePerson.run(person)} style={styles.deleteButton} />}
       </View>
     </MatchScrollView>
@@ -58,5 +59,6 @@ const createStyles = ({ spacing }) => ({
   content: { paddingHorizontal: spacing.gutter },
   facts: { paddingVertical: spacing.sm },
   tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginVertical: spacing.sm },
+  bookButton: { marginTop: spacing.sm },
   deleteButton: { marginVertical: spacing.sm }
 })

@@ -1,0 +1,3 @@
+import Books from '../../src/screens/Books/index.js'
+
+export default Books

@@ -1,0 +1,3 @@
+import BookPreview from '../../../src/screens/BookPreview/index.js'
+
+export default BookPreview

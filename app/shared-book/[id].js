@@ -1,0 +1,3 @@
+import SharedBook from '../../src/screens/SharedBook/index.js'
+
+export default SharedBook
