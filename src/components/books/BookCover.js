@@ -23,5 +23,5 @@ export function BookCover ({ title, sourceType, coverStyle, width, titleVariant 
 const createStyles = ({ colors, shadows, spacing }) => ({
   cover: { aspectRatio: 0.74, flexDirection: 'row', borderRadius: spacing.xs, borderTopRightRadius: spacing.md, borderBottomRightRadius: spacing.md, boxShadow: shadows.floating },
   spine: { width: spacing.sm, borderTopLeftRadius: spacing.xs, borderBottomLeftRadius: spacing.xs, backgroundColor: colors.photoScrim, opacity: 0.2 },
-  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, margin: spacing.sm, padding: spacing.xs, borderWidth: 1 }
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, margin: spacing.sm, padding: spacing.sm, borderWidth: 1 }
 })

@@ -18,7 +18,7 @@ export const TEXT_STYLES = {
   name: { fontSize: 32, lineHeight: 40, gap: 18, widthScale: 1.06 },
   longName: { fontSize: 18, lineHeight: 24, gap: 18, widthScale: 1.06 },
   fact: { fontSize: 14, lineHeight: 21, gap: 2 },
-  chapter: { fontSize: 28, lineHeight: 36, gap: 36, widthScale: 1.06 },
+  chapter: { fontSize: 28, lineHeight: 56, gap: 28, widthScale: 1.06 },
   title: { fontSize: 18, lineHeight: 24, gap: 26, widthScale: 1.06 },
   detail: { fontSize: 11, lineHeight: 17, gap: 2 },
   subheading: { fontSize: 14, lineHeight: 21, gap: 12, widthScale: 1.06 },

@@ -46,6 +46,7 @@ img { display: block; width: 100%; height: 100%; object-fit: contain }
 .missing { display: flex; height: 100%; padding: 8pt; align-items: center; justify-content: center; background: ${card} }
 .figures { display: flex }
 figure { flex: 1; min-width: 0 }
+figure:only-child { min-width: 100% }
 figure + figure { margin-left: ${FIGURE_GAP}pt }
 figure .caption { margin-top: ${TEXT_STYLES.caption.gap}pt }
 .chart { position: relative }

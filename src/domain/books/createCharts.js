@@ -8,7 +8,9 @@ export const CHART_TEXT_STYLE = { fontSize: 8, lineHeight: 9.5, widthScale: 1.06
 const CHART_GAP = 28
 const CARD_PADDING = 3
 const CARD_WIDTH_RANGE = { min: 52, max: 150 }
-const CARD_HEIGHT_RANGE = { min: 32, max: 38 }
+const MIN_CARD_HEIGHT = 32
+const MAX_TREE_CARD_HEIGHT = 60
+const MAX_FAMILY_CARD_HEIGHT = 38
 const MAX_NAME_LINE_COUNT = 2
 const MAX_CHILD_COUNT_PER_CHART = 12
 
@@ -21,11 +23,11 @@ function abbreviateName (name, width) {
 }
 
 /** Transposes the canvas's layout, so that generations run from left to right on an upright page. */
-function createChartBlock (graph, size) {
+function createChartBlock (graph, size, maxCardHeight) {
   const { positions, connectors, bounds } = layoutTree(graph)
   const canvasHeight = bounds.right - bounds.left + BLOCK_GAP
   const xScale = Math.min(size.width / (bounds.bottom - bounds.top), CARD_WIDTH_RANGE.max / CARD_HEIGHT)
-  const yScale = Math.min(size.height / canvasHeight, CARD_HEIGHT_RANGE.max / CARD_WIDTH)
+  const yScale = Math.min(size.height / canvasHeight, maxCardHeight / CARD_WIDTH)
   const xOffset = (size.width - (bounds.bottom - bounds.top) * xScale) / 2
   const transposePoint = ({ x, y }) => ({ x: Math.round((y - bounds.top) * xScale + xOffset), y: Math.round((x - bounds.left + BLOCK_GAP / 2) * yScale) })
   const cardSize = { width: CARD_HEIGHT * xScale, height: CARD_WIDTH * yScale }
@@ -70,10 +72,10 @@ function listFamilies ({ people, relations, getParents }) {
  */
 export function createChartBlocks (family, size) {
   if (family.relations.length === 0) return []
-  const wholeChart = createChartBlock(family, size)
-  if (wholeChart.cardSize.width >= CARD_WIDTH_RANGE.min && wholeChart.cardSize.height >= CARD_HEIGHT_RANGE.min) return [wholeChart]
+  const wholeChart = createChartBlock(family, size, MAX_TREE_CARD_HEIGHT)
+  if (wholeChart.cardSize.width >= CARD_WIDTH_RANGE.min && wholeChart.cardSize.height >= MIN_CARD_HEIGHT) return [wholeChart]
   return listFamilies(family).map((ids) => createChartBlock({
     people: family.people.filter((person) => ids.has(person.id)),
     relations: family.relations.filter((relation) => ids.has(relation.fromPersonId) && ids.has(relation.toPersonId))
-  }, size))
+  }, size, MAX_FAMILY_CARD_HEIGHT))
 }

@@ -25,7 +25,7 @@ import { paginate } from './paginate.js'
 
 /** A volume is printed from one string, which holds its photos in base64. */
 const VOLUME_LIMITS = { maxByteCount: 20e6, maxPageCount: 400 }
-const CHART_HEADING_HEIGHT = 70
+const CHART_HEADING_HEIGHT = 90
 
 export const getKindLabel = (sourceType) => sourceType === 'tree' ? 'Family Book' : 'Memory Book'
 

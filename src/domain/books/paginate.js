@@ -2,16 +2,20 @@ import { TEXT_STYLES } from './bookDesign.js'
 
 /** A paragraph leaves at least this many lines on each side of a page break. */
 const MIN_LINE_COUNT = 2
+/** Bounds a run of blocks that keep together, such as a story that holds only headings. */
+const MAX_CHAIN_LENGTH = 5
 
 const isSplittable = (block) => block.type === 'text' && block.lines.length >= 2 * MIN_LINE_COUNT
 const getLineHeight = (block) => TEXT_STYLES[block.style].lineHeight
 const replaceLines = (block, lines) => ({ ...block, lines, height: lines.length * getLineHeight(block) })
 
 /** Returns the height that must be free for the block at `index` to start, with the blocks that it keeps with. */
-function getRequiredHeight (blocks, index) {
+function getRequiredHeight (blocks, index, chainLength = 1) {
   const block = blocks[index]
-  if (block.keepsWithNext && index + 1 < blocks.length) return block.gap + block.height + getRequiredHeight(blocks, index + 1)
-  return block.gap + (isSplittable(block) ? MIN_LINE_COUNT * getLineHeight(block) : block.height)
+  if (block.keepsWithNext && index + 1 < blocks.length && chainLength < MAX_CHAIN_LENGTH) {
+    return block.gap + block.height + getRequiredHeight(blocks, index + 1, chainLength + 1)
+  }
+  return block.gap + (isSplittable(block) ? MIN_LINE_COUNT * getLineHeight(block) : block.minHeight ?? block.height)
 }
 
 /**
@@ -44,7 +48,7 @@ export function paginate (blocks, pageHeight) {
       remainder = replaceLines(remainder, remainder.lines.slice(lineCount))
       freeHeight = -1
     }
-    appendBlock(remainder)
+    appendBlock(block.minHeight ? { ...block, height: Math.min(block.height, getAvailableHeight(block)) } : remainder)
   })
   return pages
 }

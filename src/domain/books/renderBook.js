@@ -38,8 +38,8 @@ const RENDERERS_BY_TYPE = {
   rule: () => '<div class="rule"></div>',
   entry: (block, { book }) => `<div class="row ${block.style}">${renderText(block)}<span class="leader"></span>${book.pageNumbersByAnchor.get(block.targetAnchor)}</div>`,
   portrait: ({ photos: [photo], name: [initial] }, context) => `<div class="portrait">${photo ? renderPhoto(photo, context) : escapeHtml(initial)}</div>`,
-  figures: ({ photos, captions, imageHeight }, context) => `<div class="figures">${photos.map((photo, index) => `
-    <figure><div style="height: ${imageHeight}pt">${renderPhoto(photo, context)}</div>${captions[index].height > 0 ? renderText(captions[index]) : ''}</figure>`).join('')}</div>`
+  figures: ({ photos, ratios, captions, captionHeight, height }, context) => `<div class="figures">${photos.map((photo, index) => `
+    <figure style="flex-grow: ${ratios[index]}"><div style="height: ${height - captionHeight}pt">${renderPhoto(photo, context)}</div>${captions[index].height > 0 ? renderText(captions[index]) : ''}</figure>`).join('')}</div>`
 }
 
 function getCoverFontSize (title) {

@@ -36,3 +36,9 @@ test.each([
 test('a file name has no path characters', () => {
   expect(getFileBaseName('../Rosa: a/life', 1, 2)).toBe('Rosa a life - Volume 2')
 })
+
+test('a photo shrinks to stay on the page of its story', () => {
+  const blocks = [{ height: 40, gap: 0 }, { height: 90, minHeight: 50, gap: 0 }]
+
+  expect(paginate(blocks, 100)).toMatchObject([[{ height: 40 }, { height: 60 }]])
+})
