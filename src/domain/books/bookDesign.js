@@ -26,7 +26,7 @@ export const TEXT_STYLES = {
   listItem: { fontSize: 13, lineHeight: 20, gap: 4, indent: 16 },
   quote: { fontSize: 13, lineHeight: 20, gap: 8, indent: 16 },
   caption: { fontSize: 10.5, lineHeight: 15, gap: 6 },
-  entryHeading: { fontSize: 14, lineHeight: 20, gap: 14, widthScale: 1.06, indent: 40 },
+  entryHeading: { fontSize: 14, lineHeight: 20, gap: 10, widthScale: 1.06, indent: 40 },
   entry: { fontSize: 12, lineHeight: 18, gap: 2, indent: 40 }
 }
 

@@ -24,7 +24,7 @@ html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-tex
 body { font-family: Fraunces, serif; font-variant-ligatures: no-common-ligatures; color: ${text}; background: ${paper}; overflow-wrap: anywhere }
 p { white-space: pre-line }
 b { font-weight: 600 }
-.page { position: relative; width: ${width}pt; height: ${height - 1}pt; padding: ${PAGE_MARGINS.top}pt ${PAGE_MARGINS.side}pt ${PAGE_MARGINS.bottom}pt; overflow: hidden }
+.page { position: relative; width: ${width}pt; height: ${height - 1}pt; padding: ${PAGE_MARGINS.top}pt ${PAGE_MARGINS.side}pt ${PAGE_MARGINS.bottom - 1}pt; overflow: hidden }
 .page + .page { page-break-before: always }
 .centered { display: flex; flex-direction: column; justify-content: center }
 footer { position: absolute; left: 0; right: 0; bottom: 34pt; text-align: center; font-size: 10pt; font-style: italic; color: ${mutedText} }
