@@ -2,32 +2,19 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import { test } from 'node:test'
-import { io } from 'socket.io-client'
-import { backgroundServices } from '../src/app.js'
+import { closeAccount } from '../src/accounts/closeAccount.js'
 import { insertCollection, insertMembership } from './support/collections.js'
+import { startInstance } from './support/instances.js'
 import { createDeleteOp, createOp } from './support/ops.js'
-import { buildTestApp, setUpDatabase } from './support/testApp.js'
+import { setUpDatabase } from './support/testApp.js'
 
 const getDatabaseUrl = setUpDatabase()
 
 const createMessage = (collectionId) => ({ id: randomUUID(), collectionId, updatedAt: 1000, keyVersion: 1, encBlob: 'AAAA' })
 
-async function startInstance (context) {
-  const testApp = await buildTestApp(context, getDatabaseUrl(), { plugins: [backgroundServices] })
-  const url = await testApp.fastify.listen({ host: '127.0.0.1', port: 0 })
-
-  async function connectSocket ({ token }) {
-    const socket = io(url, { transports: ['websocket'], forceNew: true, reconnection: false, auth: { token } })
-    await once(socket, 'connect')
-    return socket
-  }
-
-  return { ...testApp, connectSocket }
-}
-
 /** Returns an instance with a direct chat between `host` and `peer`, and the host's `socket`. */
 async function startChat (context) {
-  const instance = await startInstance(context)
+  const instance = await startInstance(context, getDatabaseUrl())
   const [host, peer] = [await instance.signIn(), await instance.signIn()]
   const collectionId = await insertCollection(instance.pool, host.user.id)
   await instance.pool.query("UPDATE collection SET kind = 'chat', is_direct = true WHERE id = $1", [collectionId])
@@ -39,7 +26,7 @@ const createGame = async (socket, collectionId) => socket.emitWithAck('game:crea
 
 test("two instances deliver each other's messages", async (context) => {
   const { peer, collectionId, socket } = await startChat(context)
-  const peerSocket = await (await startInstance(context)).connectSocket(peer)
+  const peerSocket = await (await startInstance(context, getDatabaseUrl())).connectSocket(peer)
   for (const [sender, recipient] of [[socket, peerSocket], [peerSocket, socket]]) {
     const message = createMessage(collectionId)
     const arrival = new Promise((resolve) => recipient.on('message:new', ({ record }) => record.id === message.id && resolve(record)))
@@ -49,7 +36,7 @@ test("two instances deliver each other's messages", async (context) => {
 
 test('no acknowledged message is lost or repeated when an instance stops mid-conversation', async (context) => {
   const { fastify, host, peer, collectionId, socket } = await startChat(context)
-  const secondInstance = await startInstance(context)
+  const secondInstance = await startInstance(context, getDatabaseUrl())
   const messages = Array.from({ length: 40 }, () => createMessage(collectionId))
   const attempts = messages.map((message) => socket.emitWithAck('message:send', message))
   const settledAttempts = Promise.allSettled(attempts)
@@ -100,6 +87,12 @@ test('an expired session is refused on an open socket', async (context) => {
   const { pool, host, collectionId, socket } = await startChat(context)
   await pool.query('UPDATE session SET expires_at = now() WHERE user_id = $1', [host.user.id])
   assert.equal((await socket.emitWithAck('message:send', createMessage(collectionId))).error.code, 'unauthorized')
+})
+
+test('a direct chat becomes read-only when the other member deletes their account', async (context) => {
+  const { fastify, peer, collectionId, socket } = await startChat(context)
+  await closeAccount(fastify, peer.user)
+  assert.equal((await socket.emitWithAck('message:send', createMessage(collectionId))).error.code, 'chat_read_only')
 })
 
 test('a malformed payload is refused', async (context) => {

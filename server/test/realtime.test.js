@@ -1,29 +1,15 @@
 import assert from 'node:assert/strict'
 import { once } from 'node:events'
 import { test } from 'node:test'
-import { io } from 'socket.io-client'
-import { backgroundServices } from '../src/app.js'
 import { insertCollection, insertMembership } from './support/collections.js'
+import { startInstance } from './support/instances.js'
 import { createOp } from './support/ops.js'
-import { buildTestApp, setUpDatabase } from './support/testApp.js'
+import { setUpDatabase } from './support/testApp.js'
 
 const getDatabaseUrl = setUpDatabase()
 
-async function startInstance (context) {
-  const testApp = await buildTestApp(context, getDatabaseUrl(), { plugins: [backgroundServices] })
-  const url = await testApp.fastify.listen({ host: '127.0.0.1', port: 0 })
-
-  async function connectSocket ({ token }) {
-    const socket = io(url, { transports: ['websocket'], forceNew: true, reconnection: false, auth: { token } })
-    await once(socket, 'connect')
-    return socket
-  }
-
-  return { ...testApp, connectSocket }
-}
-
 test('a push reaches a socket on another instance', async (context) => {
-  const [firstInstance, secondInstance] = [await startInstance(context), await startInstance(context)]
+  const [firstInstance, secondInstance] = [await startInstance(context, getDatabaseUrl()), await startInstance(context, getDatabaseUrl())]
   const session = await firstInstance.signIn()
   const socket = await secondInstance.connectSocket(session)
   const [[payload]] = await Promise.all([once(socket, 'sync:changed'), session.pushOps([createOp()])])
@@ -31,7 +17,7 @@ test('a push reaches a socket on another instance', async (context) => {
 })
 
 test('sign-out closes a socket on another instance', async (context) => {
-  const [firstInstance, secondInstance] = [await startInstance(context), await startInstance(context)]
+  const [firstInstance, secondInstance] = [await startInstance(context, getDatabaseUrl()), await startInstance(context, getDatabaseUrl())]
   const session = await firstInstance.signIn()
   const socket = await secondInstance.connectSocket(session)
   const [[reason]] = await Promise.all([once(socket, 'disconnect'), session.sendRequest('POST', '/auth/sign-out', {})])
@@ -39,7 +25,7 @@ test('sign-out closes a socket on another instance', async (context) => {
 })
 
 test("a member gets the collection's events and none from the owner's vault", async (context) => {
-  const { pool, signIn, connectSocket } = await startInstance(context)
+  const { pool, signIn, connectSocket } = await startInstance(context, getDatabaseUrl())
   const [owner, viewer] = [await signIn(), await signIn()]
   const collectionId = await insertCollection(pool, owner.user.id)
   await insertMembership(pool, { collectionId, userId: viewer.user.id, role: 'viewer' })
@@ -50,7 +36,7 @@ test("a member gets the collection's events and none from the owner's vault", as
 })
 
 test('shutdown closes sockets with a reason after which clients reconnect', async (context) => {
-  const { fastify, signIn, connectSocket } = await startInstance(context)
+  const { fastify, signIn, connectSocket } = await startInstance(context, getDatabaseUrl())
   const socket = await connectSocket(await signIn())
   const [[reason]] = await Promise.all([once(socket, 'disconnect'), fastify.close()])
   assert.equal(reason, 'transport close')

@@ -12,8 +12,10 @@ export async function closeAccount ({ pool, realtime }, { id: userId, email }) {
     const { rows: members } = await client.query(
       'SELECT DISTINCT user_id FROM membership WHERE collection_id = ANY($1) AND user_id <> $2', [scopes.map((scope) => scope.id), userId])
     await client.query(
-      `UPDATE collection SET is_rotation_due = true
+      `UPDATE collection SET is_rotation_due = NOT (is_direct OR is_read_only)
        WHERE id IN (SELECT collection_id FROM membership WHERE user_id = $1 AND state <> 'removed')`, [userId])
+    await client.query(
+      'UPDATE collection SET is_read_only = true, pair_hash = NULL WHERE is_direct AND id = ANY($1)', [scopes.map((scope) => scope.id)])
     await client.query(
       'DELETE FROM membership WHERE user_id = $1 OR email = $2 OR collection_id IN (SELECT id FROM collection WHERE owner_id = $1)', [userId, email])
     await client.query('DELETE FROM rate_limit WHERE key = $1', [email])
