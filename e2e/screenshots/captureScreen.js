@@ -1,3 +1,6 @@
+import AxeBuilder from '@axe-core/playwright'
+import { expect } from '@playwright/test'
+
 const COLOR_SCHEMES = ['dark', 'light']
 
 /** `SCREENSHOT_VIEWPORT=360x640` checks another phone size. Its pictures go to a directory of that name. */
@@ -14,7 +17,15 @@ async function captureStableImage (page, path) {
   }
 }
 
-/** Writes `<name>-light.png` and `<name>-dark.png`. The app's theme mode must be Auto, which is the default. */
+/** Contrast has its own test on the theme. The other rules that are left out concern a web page, not a phone's screen. */
+const IGNORED_RULE_IDS = ['color-contrast', 'document-title', 'meta-viewport', 'scrollable-region-focusable', 'aria-hidden-focus']
+
+async function checkAccessibility (page, name) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(['wcag2a', 'wcag2aa']).disableRules(IGNORED_RULE_IDS).analyze()
+  expect.soft(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`), `accessibility of ${name}`).toEqual([])
+}
+
+/** Checks the screen's accessibility, and writes `<name>-light.png` and `<name>-dark.png`. The app's theme mode must be Auto, which is the default. */
 export async function captureScreen (page, name) {
   if (viewportName) {
     const [width, height] = viewportName.split('x').map(Number)
@@ -26,4 +37,5 @@ export async function captureScreen (page, name) {
     await page.emulateMedia({ colorScheme })
     await captureStableImage(page, `${outputDirectory}/${name}-${colorScheme}.png`)
   }
+  await checkAccessibility(page, name)
 }
