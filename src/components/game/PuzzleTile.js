@@ -5,11 +5,15 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets'
 import { GRID_SIZE } from '../../domain/game/rules.js'
 import { useStyles, useTheme } from '../../theme/index.js'
+import { IconDisc } from '../ui/index.js'
 import { RoundPicture } from './RoundPicture.js'
 
 const LIFTED_SCALE = 1.08
 
-/** Shows part `tile` of the picture at grid index `position`, and springs there when that changes. */
+/**
+ * Shows part `tile` of the picture at grid index `position`, and springs there when that changes.
+ * A mark shows that it is at its own position, because two tiles of plain background can look alike.
+ */
 export function PuzzleTile ({ round, tile, position, size, isSelected, isLocked, onSelect, onSwap }) {
   const { motion: { spring } } = useTheme()
   const styles = useStyles(createStyles)
@@ -60,15 +64,17 @@ export function PuzzleTile ({ round, tile, position, size, isSelected, isLocked,
           <RoundPicture round={round} size={size * GRID_SIZE} radius={0} />
         </View>
         {!isLocked && <View style={[StyleSheet.absoluteFill, styles.rounded, styles.edge, isSelected && styles.selectedEdge]} />}
+        {!isLocked && tile === position && <IconDisc icon='checkmark' tone='secondary' size={24} style={styles.mark} />}
       </Animated.View>
     </GestureDetector>
   )
 }
 
-const createStyles = ({ colors, radii }) => ({
+const createStyles = ({ colors, radii, spacing }) => ({
   tile: { position: 'absolute', overflow: 'hidden' },
   rounded: { borderRadius: radii.thumbnail },
   picture: { position: 'absolute', pointerEvents: 'none' },
+  mark: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   edge: { borderWidth: 2, borderColor: colors.background },
   selectedEdge: { borderWidth: 4, borderColor: colors.primary }
 })

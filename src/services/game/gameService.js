@@ -15,7 +15,8 @@ import { withOpenFile } from '../media/fileStore.js'
 
 /** Small enough that ten pictures fit in one record. */
 const PICTURE_SIDES_BY_MODE = { match: 288, reconstruct: 720 }
-const WHOLE_PICTURE = { x: 0, y: 0.1, w: 1, h: 1 }
+/** Where a portrait's face is assumed to be. Its crop leaves out the edges, so no whole photo is sent. */
+const PORTRAIT_FACE_BOX = { x: 0.28, y: 0.3, w: 0.44, h: 0.44 }
 
 const getBestScoreName = (mode) => `bestScore:${mode}`
 const getSessionName = (gameId) => `gameSession:${gameId}`
@@ -45,7 +46,7 @@ export function createGameService ({ adapters: { files, images }, database, face
     const personIdsWithFace = new Set(confirmedFaces.map((face) => face.personId))
     const portraits = (await people.listPeople())
       .filter((person) => person.portrait?.kind === 'photo' && !personIdsWithFace.has(person.id))
-      .map((person) => ({ id: person.id, person, media: person.portrait, box: WHOLE_PICTURE }))
+      .map((person) => ({ id: person.id, person, media: person.portrait, box: PORTRAIT_FACE_BOX }))
     return [...confirmedFaces, ...portraits].map(({ id, person, media, box }) => ({ id, personId: person.id, name: person.name, media, box }))
   }
 
