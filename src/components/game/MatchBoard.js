@@ -92,7 +92,7 @@ function Choice ({ name, isAnswered, isCorrect, isChosen, onPress }) {
   const isMarked = isAnswered && (isCorrect || isChosen)
   const tone = isCorrect ? 'secondary' : 'error'
   return (
-    <Touchable aria-selected={isChosen} onPress={onPress} style={[styles.choice, isMarked && { borderColor: colors[tone], backgroundColor: colors[`${tone}Container`] }]}>
+    <Touchable onPress={onPress} style={[styles.choice, isMarked && { borderColor: colors[tone], backgroundColor: colors[`${tone}Container`] }]}>
       {isMarked && <Icon name={isCorrect ? 'checkmark-circle' : 'close-circle'} size={20} color={tone} />}
       <Text variant='bodyStrong' color={isMarked ? tone : 'textPrimary'} align='center' style={styles.choiceLabel}>{name}</Text>
     </Touchable>

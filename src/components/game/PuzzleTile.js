@@ -53,8 +53,7 @@ export function PuzzleTile ({ round, tile, position, size, isSelected, isLocked,
       <Animated.View
         accessible
         role='button'
-        aria-label={`Tile ${tile + 1}, row ${row + 1}, column ${column + 1}`}
-        aria-selected={isSelected}
+        aria-label={`Tile ${tile + 1}, ${isSelected ? 'selected, ' : ''}row ${row + 1}, column ${column + 1}`}
         aria-disabled={isLocked}
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={() => !isLocked && onSelect(position)}
