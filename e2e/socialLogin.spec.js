@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures.js'
 
 async function continueWithGoogle ({ openDevice, server }, claims) {
   const { page } = await openDevice()
-  server.setLoginClaims({ sub: claims.email, email_verified: true, ...claims })
+  await server.setLoginClaims({ sub: claims.email, email_verified: true, ...claims })
   await page.goto('/')
   await page.getByRole('button', { name: 'Continue with Google' }).click()
   return page

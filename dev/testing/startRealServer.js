@@ -3,13 +3,13 @@ import { once } from 'node:events'
 import { resolve } from 'node:path'
 import pLimit from 'p-limit'
 
-// Jest runs in the repository root and has no import.meta.
+// Jest and Playwright run in the repository root, and Jest has no import.meta.
 const ENTRY_PATH = resolve('server/dev/childProcess.js')
 
 /**
  * Starts the real server on a temporary database, in a child process because Jest cannot load its ES module dependencies.
  * @param {{ dumpPath?: string, mediaDirectory?: string }} [options] See `startDevServer`.
- * @returns {Promise<{ url: string, databaseUrl: string, mediaDirectory: string, getLatestCode: (email: string) => Promise<string>, getLog: () => Promise<string>, close: () => Promise<void> }>}
+ * @returns {Promise<{ url: string, databaseUrl: string, mediaDirectory: string, getLatestCode: (email: string) => Promise<string>, setLoginClaims: (claims: object) => Promise<void>, getLog: () => Promise<string>, close: () => Promise<void> }>}
  */
 export async function startRealServer (options = {}) {
   const child = fork(ENTRY_PATH, [JSON.stringify(options)], { execArgv: [] })
@@ -32,6 +32,7 @@ export async function startRealServer (options = {}) {
   return {
     ...await receiveMessage(),
     getLatestCode: (email) => callMethod('getLatestCode', email),
+    setLoginClaims: (claims) => callMethod('setLoginClaims', claims),
     getLog: () => callMethod('getLog'),
 
     async close () {

@@ -1,18 +1,17 @@
 import { test as baseTest } from '@playwright/test'
-import { startDevServer } from '../../server/dev/startDevServer.js'
+import { startRealServer } from '../../dev/testing/startRealServer.js'
 import { startPreviewServer } from './previewServer.js'
 
 export { expect } from '@playwright/test'
 
 export const test = baseTest.extend({
-  /** The real server on a temporary database: `{ url, databaseUrl, getLatestCode(email), getLog() }`. A worker's tests share it. */
+  /** The real server on a temporary database. A worker's tests share it. It has its own process, because it turns off image decoders that tests use. */
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   server: [async ({}, use) => {
-    const logLines = []
-    const server = await startDevServer({ onLog: (line) => logLines.push(line) })
-    await use({ ...server, getLog: () => logLines.join('') })
+    const server = await startRealServer()
+    await use(server)
     await server.close()
-  }, { scope: 'worker' }],
+  }, { scope: 'worker', timeout: 120_000 }],
 
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   previewUrl: [async ({}, use) => {

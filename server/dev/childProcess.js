@@ -4,8 +4,8 @@ import { startDevServer } from './startDevServer.js'
 
 const options = JSON.parse(process.argv[2] ?? '{}')
 const logLines = []
-const { url, databaseUrl, mediaDirectory, getLatestCode, close } = await startDevServer({ ...options, onLog: (line) => logLines.push(line) })
-const methods = { getLatestCode, getLog: () => logLines.join('') }
+const { url, databaseUrl, mediaDirectory, getLatestCode, setLoginClaims, close } = await startDevServer({ ...options, onLog: (line) => logLines.push(line) })
+const methods = { getLatestCode, setLoginClaims, getLog: () => logLines.join('') }
 
 process.on('message', ({ methodName, argument }) => process.send({ value: methods[methodName](argument) }))
 process.once('disconnect', close)
