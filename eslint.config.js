@@ -1,6 +1,6 @@
 import importPlugin from 'eslint-plugin-import-x'
 import reactHooks from 'eslint-plugin-react-hooks'
-import neostandard, { resolveIgnoresFromGitignore } from 'neostandard'
+import neostandard from 'neostandard'
 
 /** A layer may import only the layers after it. */
 const LAYERS = [
@@ -26,7 +26,8 @@ const layerZones = LAYERS.map((layer, index) => ({
 }))
 
 export default [
-  { ignores: [...resolveIgnoresFromGitignore(), '**/*.d.ts'] },
+  // Not read from .gitignore: neostandard drops a pattern's leading slash, which would exclude e2e/screenshots too.
+  { ignores: ['.expo', 'android', 'ios', 'dist', 'playwright-report', 'test-results', 'dev/public/sqlite', '**/*.d.ts'] },
   // neostandard's own `ignores` exclude .js files from its JSX rules.
   ...neostandard().map(({ ignores, ...config }) => config),
   {
