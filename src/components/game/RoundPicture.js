@@ -7,7 +7,7 @@ export function RoundPicture ({ round, size, radius }) {
   const { colors, radii } = useTheme()
   return (
     <View aria-hidden style={{ width: size, height: size, overflow: 'hidden', borderRadius: radius ?? radii.thumbnail, backgroundColor: colors.surfaceMuted }}>
-      <Image source={{ uri: round.pictureUri }} alt='' cachePolicy='memory' contentFit='cover' style={StyleSheet.absoluteFill} />
+      <Image source={{ uri: round.pictureUri }} accessibilityLabel='' cachePolicy='memory' contentFit='cover' style={StyleSheet.absoluteFill} />
     </View>
   )
 }

@@ -18,7 +18,7 @@ export function MediaImage ({ media, isSharp = false, contentFit = 'cover' }) {
   const uri = (isSharp && content.data) || thumbnail.data
   return (
     <View aria-hidden aria-busy={thumbnail.isLoading} style={[StyleSheet.absoluteFill, styles.frame, contentFit === 'cover' && styles.placeholder]}>
-      {uri && <Image source={{ uri }} alt='' cachePolicy='memory' recyclingKey={media.id} contentFit={contentFit} style={StyleSheet.absoluteFill} />}
+      {uri && <Image source={{ uri }} accessibilityLabel='' cachePolicy='memory' recyclingKey={media.id} contentFit={contentFit} style={StyleSheet.absoluteFill} />}
       {!uri && thumbnail.isError && <Icon name='cloud-offline-outline' color='textSecondary' />}
     </View>
   )

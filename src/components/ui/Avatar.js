@@ -25,7 +25,7 @@ export function Avatar ({ id, name, size = 48, uri, style }) {
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size, borderRadius: size / 2, backgroundColor: tint.background }, style]}>
       {uri
-        ? <Image source={{ uri }} cachePolicy='memory' recyclingKey={id} contentFit='cover' style={StyleSheet.absoluteFill} />
+        ? <Image source={{ uri }} accessibilityLabel='' cachePolicy='memory' recyclingKey={id} contentFit='cover' style={StyleSheet.absoluteFill} />
         : (
           <Text allowFontScaling={false} style={{ fontFamily: fonts.serif, fontSize: size * (hasTwoInitials ? 0.37 : 0.48), color: tint.text }}>
             {getInitials(name, hasTwoInitials ? 2 : 1)}

@@ -1,4 +1,4 @@
-import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import { BottomSheetHandle, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import { useCallback, useEffect, useRef } from 'react'
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native'
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated'
@@ -57,6 +57,8 @@ export function Sheet ({ isOpen, onClose, title, canSwipeToClose = true, isTall 
     <BottomSheetModal
       ref={sheetRef}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       stackBehavior='push'
       topInset={insets.top + spacing.sm}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
@@ -65,7 +67,9 @@ export function Sheet ({ isOpen, onClose, title, canSwipeToClose = true, isTall 
       keyboardBlurBehavior='restore'
       onDismiss={handleDismiss}
       backdropComponent={renderBackdrop}
+      backgroundComponent={Background}
       backgroundStyle={styles.background}
+      handleComponent={Handle}
       handleIndicatorStyle={styles.handle}
     >
       <IsInSheetContext value>
@@ -90,6 +94,15 @@ export function Sheet ({ isOpen, onClose, title, canSwipeToClose = true, isTall 
   )
 }
 
+// The library's background and handle are announced as sliders, though a screen reader cannot adjust them.
+function Background ({ style }) {
+  return <View style={style} />
+}
+
+function Handle (props) {
+  return <BottomSheetHandle {...props} accessible={false} accessibilityRole={null} accessibilityLabel={null} accessibilityHint={null} />
+}
+
 function Backdrop ({ animatedIndex, onPress }) {
   const styles = useStyles(createStyles)
   const fadeStyle = useAnimatedStyle(() => ({ opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], 'clamp') }))
@@ -102,7 +115,7 @@ function Backdrop ({ animatedIndex, onPress }) {
 
 const createStyles = ({ colors, radii, spacing }) => ({
   backdrop: { backgroundColor: colors.backdrop },
-  background: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, borderRadius: 0, backgroundColor: colors.surface },
+  background: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, backgroundColor: colors.surface, pointerEvents: 'none' },
   handle: { width: 40, height: 5, backgroundColor: colors.connector },
   content: { gap: spacing.lg, paddingHorizontal: spacing.gutter + spacing.xs, paddingTop: spacing.xs },
   tallContent: { flex: 1, gap: spacing.md, paddingTop: spacing.xs },

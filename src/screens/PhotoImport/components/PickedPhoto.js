@@ -8,7 +8,7 @@ export function PickedPhoto ({ photo: { asset, rotation }, number, onRotate }) {
   const styles = useStyles(createStyles)
   return (
     <Touchable aria-label={`Rotate photo ${number}`} onPress={onRotate} style={styles.tile}>
-      <Image source={{ uri: asset.uri }} alt='' cachePolicy='memory' recyclingKey={asset.uri} style={[StyleSheet.absoluteFill, { transform: [{ rotate: `${rotation}deg` }] }]} />
+      <Image source={{ uri: asset.uri }} accessibilityLabel='' cachePolicy='memory' recyclingKey={asset.uri} style={[StyleSheet.absoluteFill, { transform: [{ rotate: `${rotation}deg` }] }]} />
       <View style={styles.badge}><Icon name='refresh' size={16} color='onPhoto' /></View>
     </Touchable>
   )
