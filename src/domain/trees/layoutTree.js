@@ -21,32 +21,35 @@ export function getCardBounds (positions) {
   const { x: firstX, y: firstY } = positions[0] ?? { x: 0, y: 0 }
   let [left, top, right, bottom] = [firstX, firstY, firstX, firstY]
   for (const { x, y } of positions) {
-    left = Math.min(left, x)
-    top = Math.min(top, y)
-    right = Math.max(right, x)
-    bottom = Math.max(bottom, y)
+    if (x < left) left = x
+    if (y < top) top = y
+    if (x > right) right = x
+    if (y > bottom) bottom = y
   }
   return { left: left - CARD_WIDTH / 2, top: top - CARD_HEIGHT / 2, right: right + CARD_WIDTH / 2, bottom: bottom + CARD_HEIGHT / 2 }
 }
 
+/** Pushes in reverse, so that the first of `vertices` is popped first. */
+function pushUnvisitedBlocks (stack, vertices) {
+  for (let index = vertices.length - 1; index >= 0; index--) if (!vertices[index].block.isInComponent) stack.push(vertices[index].block)
+}
+
 /** Returns the connected components, largest first, each in depth-first order so that relatives start near each other. */
 function findComponents (blocks) {
-  const visitedBlocks = new Set()
   const components = []
   for (const startBlock of blocks) {
-    if (visitedBlocks.has(startBlock)) continue
+    if (startBlock.isInComponent) continue
     const component = []
     const stack = [startBlock]
-    const pushBlocks = (vertices) => vertices.forEach((_, index) => stack.push(vertices[vertices.length - 1 - index].block))
     while (stack.length > 0) {
       const block = stack.pop()
-      if (visitedBlocks.has(block)) continue
-      visitedBlocks.add(block)
+      if (block.isInComponent) continue
+      block.isInComponent = true
       component.push(block)
       for (const member of block.members) {
-        pushBlocks(member.partners)
-        for (const family of member.parentFamilies) pushBlocks(family.parents)
-        for (const family of member.childFamilies) pushBlocks(family.children)
+        pushUnvisitedBlocks(stack, member.partners)
+        for (const family of member.parentFamilies) pushUnvisitedBlocks(stack, family.parents)
+        for (const family of member.childFamilies) pushUnvisitedBlocks(stack, family.children)
       }
     }
     components.push(component)
@@ -54,20 +57,28 @@ function findComponents (blocks) {
   return components.sort((component, otherComponent) => otherComponent.length - component.length)
 }
 
-/** Places the components side by side, with their top rows aligned. */
+/** Places the components side by side, with their top rows aligned. Returns the top of the free space below them. */
 function placeComponents (components) {
   let nextLeft = 0
+  let freeTop = 0
   for (const blocks of components) {
     assignColumns(blocks)
-    const vertices = blocks.flatMap((block) => block.members)
-    const topRow = vertices.reduce((row, { personId, block }) => personId === null ? row : Math.min(row, block.row), Infinity)
+    const topRow = blocks.reduce((row, block) => block.members[0].personId === null ? row : Math.min(row, block.row), Infinity)
     const left = blocks.reduce((x, block) => Math.min(x, block.x - block.width / 2), Infinity)
-    for (const vertex of vertices) {
-      vertex.x = Math.round(vertex.block.x - left) + vertex.offset + nextLeft
-      vertex.y = (vertex.block.row - topRow) * ROW_PITCH + CARD_HEIGHT / 2
+    const vertices = []
+    for (const block of blocks) {
+      const x = Math.round(block.x - left) + nextLeft
+      for (const vertex of block.members) {
+        vertex.x = x + vertex.offset
+        vertex.y = (block.row - topRow) * ROW_PITCH + CARD_HEIGHT / 2
+        vertices.push(vertex)
+      }
     }
-    nextLeft = getCardBounds(vertices).right + COMPONENT_GAP
+    const { right, bottom } = getCardBounds(vertices)
+    nextLeft = right + COMPONENT_GAP
+    freeTop = Math.max(freeTop, bottom + COMPONENT_GAP)
   }
+  return freeTop
 }
 
 /** Places people without relations in a grid that starts at `top`. */
@@ -94,15 +105,13 @@ export function layoutTree ({ people, relations, nodes = [] }) {
 
   const isUnconnected = (vertex) => vertex.partners.length + vertex.parentFamilies.length + vertex.childFamilies.length === 0
   const personVertices = graph.vertices.filter((vertex) => vertex.personId !== null)
-  const connectedVertices = personVertices.filter((vertex) => !isUnconnected(vertex))
-  placeComponents(findComponents(blocks.filter((block) => !isUnconnected(block.members[0]))))
-  placeGrid(personVertices.filter(isUnconnected), connectedVertices.length > 0 ? getCardBounds(connectedVertices).bottom + COMPONENT_GAP : 0)
+  const gridTop = placeComponents(findComponents(blocks.filter((block) => !isUnconnected(block.members[0]))))
+  placeGrid(personVertices.filter(isUnconnected), gridTop)
 
-  const manualPositions = new Map(nodes.map((node) => [node.personId, node.position]))
-  for (const vertex of personVertices) Object.assign(vertex, manualPositions.get(vertex.personId))
-  return {
-    positions: new Map(personVertices.map(({ personId, x, y }) => [personId, { x, y }])),
-    connectors: createConnectors(graph),
-    bounds: getCardBounds(personVertices)
+  for (const { personId, position } of nodes) {
+    if (position && graph.verticesById.has(personId)) Object.assign(graph.verticesById.get(personId), position)
   }
+  const positions = new Map()
+  for (const { personId, x, y } of personVertices) positions.set(personId, { x, y })
+  return { positions, connectors: createConnectors(graph), bounds: getCardBounds(personVertices) }
 }

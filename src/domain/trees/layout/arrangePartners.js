@@ -2,10 +2,12 @@ import { appendValue } from '../multimap.js'
 import { CARD_WIDTH, PARTNER_GAP } from './dimensions.js'
 import { createDisjointSets } from './disjointSets.js'
 
+const HALF_PARTNER_PITCH = (CARD_WIDTH + PARTNER_GAP) / 2
+
 export function updateOffsets (block) {
   const { members } = block
   block.width = members[0].personId === null ? 0 : members.length * (CARD_WIDTH + PARTNER_GAP) - PARTNER_GAP
-  members.forEach((member, index) => { member.offset = (index - (members.length - 1) / 2) * (CARD_WIDTH + PARTNER_GAP) })
+  members.forEach((member, index) => { member.offset = (2 * index + 1 - members.length) * HALF_PARTNER_PITCH })
 }
 
 /** Orders each block's members as chains of couples. A card has two sides, so couples with the fewest other partners choose first. */
@@ -14,7 +16,7 @@ export function arrangePartners (blocks, couples) {
   const neighborsByVertex = new Map()
   const getNeighbors = (vertex) => neighborsByVertex.get(vertex) ?? []
   const chains = createDisjointSets()
-  for (const [vertex, partner] of couples.filter(([{ block }]) => block.members.length > 2).sort((couple, otherCouple) => getPartnerCount(couple) - getPartnerCount(otherCouple))) {
+  for (const [vertex, partner] of couples.filter((couple) => couple[0].block.members.length > 2).sort((couple, otherCouple) => getPartnerCount(couple) - getPartnerCount(otherCouple))) {
     const canBeAdjacent = vertex.block === partner.block && getNeighbors(vertex).length < 2 && getNeighbors(partner).length < 2
     if (!canBeAdjacent || !chains.mergeSets(vertex, partner)) continue
     appendValue(neighborsByVertex, vertex, partner)

@@ -1,12 +1,24 @@
 import { groupBy } from '../multimap.js'
-import { createDisjointSets } from './disjointSets.js'
-import { addChild, createBlock, createFamily, createVertex, listPersonIds } from './familyGraph.js'
+import { addChild, compareBirthOrder, createBlock, createFamily, createVertex, listPersonIds } from './familyGraph.js'
 
-function createBlocks ({ vertices, couples }) {
-  const partnerSets = createDisjointSets()
-  for (const [vertex, partner] of couples) partnerSets.mergeSets(vertex, partner)
-  const blocks = [...groupBy(vertices, partnerSets.findRoot).values()].map((members) => createBlock(members))
-  for (const block of blocks) for (const member of block.members) member.block = block
+/** A block is a connected component of the partner links. */
+function createBlocks (vertices) {
+  const blocks = []
+  for (const vertex of vertices) {
+    if (vertex.block) continue
+    const block = createBlock([vertex])
+    vertex.block = block
+    blocks.push(block)
+    // The loop also visits the members that it appends.
+    for (const member of block.members) {
+      for (const partner of member.partners) {
+        if (partner.block) continue
+        partner.block = block
+        block.members.push(partner)
+      }
+    }
+    if (block.members.length > 2) block.members.sort(compareBirthOrder)
+  }
   return blocks
 }
 
@@ -23,30 +35,37 @@ function findCycle (startBlock, findPendingEdge) {
   return edges.slice(edgeIndexesByBlock.get(block))
 }
 
+/** Gives rows to those of `candidateBlocks` whose parents all have one, and then to their descendants. */
+function resolveBlocks (candidateBlocks) {
+  const queue = candidateBlocks.filter((block) => block.pendingCount === 0)
+  for (const block of queue) {
+    for (const member of block.members) {
+      for (const edge of member.childEdges) {
+        if (edge.state !== 'pending') continue
+        edge.state = 'resolved'
+        const childBlock = edge.child.block
+        childBlock.row = Math.max(childBlock.row, block.row + 1)
+        if (--childBlock.pendingCount === 0) queue.push(childBlock)
+      }
+    }
+  }
+}
+
 /**
  * Puts each block one row below its lowest parent, in topological order. Partners whose rows cannot be equal, as when
  * someone married a parent and later their child, are separated. An ancestry cycle, which sync removes, loses one edge.
  * @returns {object[]} The edges that the rows satisfy.
  */
 function assignLowerBounds (blocks, edges) {
-  const edgesByParent = groupBy(edges, (edge) => edge.parent)
+  for (const edge of edges) {
+    edge.parent.childEdges.push(edge)
+    edge.child.block.pendingCount++
+  }
+  resolveBlocks(blocks)
+  if (blocks.every((block) => block.pendingCount === 0)) return edges
+
   const edgesByChild = groupBy(edges, (edge) => edge.child)
   const listPendingEdges = (block) => block.members.flatMap((member) => edgesByChild.get(member) ?? []).filter((edge) => edge.state === 'pending')
-
-  function resolveBlocks (candidateBlocks) {
-    const queue = candidateBlocks.filter((block) => block.pendingCount === 0)
-    for (const block of queue) {
-      for (const member of block.members) {
-        for (const edge of edgesByParent.get(member) ?? []) {
-          if (edge.state !== 'pending') continue
-          edge.state = 'resolved'
-          const childBlock = edge.child.block
-          childBlock.row = Math.max(childBlock.row, block.row + 1)
-          if (--childBlock.pendingCount === 0) queue.push(childBlock)
-        }
-      }
-    }
-  }
 
   function breakCycle (cycle) {
     const coupleEdge = cycle.find((edge, index) => edge.child !== cycle.at(index - 1).parent)
@@ -65,8 +84,6 @@ function assignLowerBounds (blocks, edges) {
     return [block, child.block]
   }
 
-  for (const edge of edges) edge.child.block.pendingCount++
-  resolveBlocks(blocks)
   for (const block of blocks) {
     while (block.pendingCount > 0) resolveBlocks(breakCycle(findCycle(block, (current) => listPendingEdges(current)[0])))
   }
@@ -111,16 +128,17 @@ function tightenRows (blocks, edges) {
 function addWaypoints ({ families }, blocks) {
   // The loop also visits the families that it appends.
   for (const family of families) {
-    const nextRow = Math.max(...family.parents.map((parent) => parent.block.row)) + 1
+    const nextRow = Math.max(family.parents[0].block.row, family.parents.at(-1).block.row) + 1
     const isDistant = (child) => child.block.row > nextRow && !family.hiddenChildren.includes(child)
+    if (!family.children.some(isDistant)) continue
     const distantChildren = family.children.filter(isDistant)
-    if (distantChildren.length === 0) continue
     const waypoint = createVertex(null, distantChildren[0].birthIndex)
     waypoint.routedPersonIds = [...new Set(listPersonIds([...family.parents, ...distantChildren]))]
     waypoint.block = createBlock([waypoint], nextRow)
     blocks.push(waypoint.block)
     family.children = family.children.filter((child) => !isDistant(child))
     addChild(family, waypoint)
+    family.children.sort(compareBirthOrder)
 
     const continuation = createFamily([waypoint], family.isDashed)
     families.push(continuation)
@@ -133,13 +151,12 @@ function addWaypoints ({ families }, blocks) {
 
 /** Groups partners into blocks and gives each block a row below those of its parents. @returns {import('./familyGraph.js').Block[]} */
 export function assignRows (graph) {
-  const blocks = createBlocks(graph)
+  const blocks = createBlocks(graph.vertices)
   const edges = []
   for (const { parents, children } of graph.families) {
     for (const parent of parents) for (const child of children) edges.push({ parent, child, state: 'pending' })
   }
   tightenRows(blocks, assignLowerBounds(blocks, edges))
   addWaypoints(graph, blocks)
-  for (const family of graph.families) family.children.sort((child, otherChild) => child.birthIndex - otherChild.birthIndex)
   return blocks
 }

@@ -15,7 +15,7 @@ const BRACKET_INSET = 24
 /** A child this close to the parents' line gets a straight one. */
 const SNAP_DISTANCE = 20
 
-const getBottom = (vertices) => Math.max(...vertices.map((vertex) => vertex.y)) + CARD_HEIGHT / 2
+const getBottom = (couple) => Math.max(couple[0].y, couple[couple.length - 1].y) + CARD_HEIGHT / 2
 
 export const areAdjacent = (position, otherPosition) =>
   position.y === otherPosition.y && Math.abs(position.x - otherPosition.x) <= CARD_WIDTH + PARTNER_GAP + 1
@@ -28,8 +28,9 @@ function createBracketPoints (vertex, otherVertex, y) {
 }
 
 function getCouplePoints (couple) {
-  if (areAdjacent(...couple)) return couple.map(({ x, y }) => ({ x, y: y - PARTNER_LINE_OFFSET }))
-  return createBracketPoints(...couple, getBottom(couple) + BRACKET_OFFSET)
+  const [vertex, partner] = couple
+  if (areAdjacent(vertex, partner)) return [{ x: vertex.x, y: vertex.y - PARTNER_LINE_OFFSET }, { x: partner.x, y: partner.y - PARTNER_LINE_OFFSET }]
+  return createBracketPoints(vertex, partner, getBottom(couple) + BRACKET_OFFSET)
 }
 
 /** Returns the point on the parents' card or line from which their children descend. */
@@ -42,9 +43,13 @@ function getOrigin ({ parents }) {
 
 function createBus (family) {
   const origin = getOrigin(family)
-  const children = family.children.filter((child) => !family.hiddenChildren.includes(child))
-  const xs = [origin.x, ...children.map((child) => child.x)]
-  return { family, origin, children, top: getBottom(family.parents), left: Math.min(...xs), right: Math.max(...xs), y: 0 }
+  const children = family.hiddenChildren.length > 0 ? family.children.filter((child) => !family.hiddenChildren.includes(child)) : family.children
+  const bus = { family, origin, children, top: getBottom(family.parents), left: origin.x, right: origin.x, y: 0 }
+  for (const { x } of children) {
+    if (x < bus.left) bus.left = x
+    if (x > bus.right) bus.right = x
+  }
+  return bus
 }
 
 /** Interval colouring: each bus takes the first lane of its row gap that is free at its left end. */
@@ -60,12 +65,14 @@ function assignLanes (buses) {
   }
 }
 
-function createChildConnectors ({ family, origin, children, y }) {
-  return children.map((child) => {
+function addChildConnectors (connectors, { family, origin, children, y }) {
+  const parentIds = listPersonIds(family.parents)
+  for (const child of children) {
     const isStraight = child.personId !== null && Math.abs(child.x - origin.x) <= SNAP_DISTANCE
     const points = isStraight ? [origin, { x: origin.x, y: child.y }] : [origin, { x: origin.x, y }, { x: child.x, y }, { x: child.x, y: child.y }]
-    return { kind: 'parent', personIds: listPersonIds([...family.parents, child]), isDashed: family.isDashed, points }
-  })
+    const personIds = child.routedPersonIds ? [...parentIds, ...child.routedPersonIds] : [...parentIds, child.personId]
+    connectors.push({ kind: 'parent', personIds, isDashed: family.isDashed, points })
+  }
 }
 
 const haveLineToSameParents = (siblings) => siblings[0].parentFamilies.some((family) =>
@@ -75,14 +82,11 @@ const haveLineToSameParents = (siblings) => siblings[0].parentFamilies.some((fam
 export function createConnectors ({ families, couples, siblingPairs }) {
   const buses = families.map(createBus)
   assignLanes(buses)
-  return [
-    ...couples.map((couple) => ({ kind: 'spouse', personIds: listPersonIds(couple), isDashed: false, points: getCouplePoints(couple) })),
-    ...buses.flatMap(createChildConnectors),
-    ...siblingPairs.filter((siblings) => !haveLineToSameParents(siblings)).map(([vertex, sibling]) => ({
-      kind: 'sibling',
-      personIds: listPersonIds([vertex, sibling]),
-      isDashed: false,
-      points: createBracketPoints(vertex, sibling, Math.min(vertex.y, sibling.y) - CARD_HEIGHT / 2 - BRACKET_OFFSET)
-    }))
-  ]
+  const connectors = couples.map((couple) => ({ kind: 'spouse', personIds: listPersonIds(couple), isDashed: false, points: getCouplePoints(couple) }))
+  for (const bus of buses) addChildConnectors(connectors, bus)
+  for (const [vertex, sibling] of siblingPairs.filter((siblings) => !haveLineToSameParents(siblings))) {
+    const points = createBracketPoints(vertex, sibling, Math.min(vertex.y, sibling.y) - CARD_HEIGHT / 2 - BRACKET_OFFSET)
+    connectors.push({ kind: 'sibling', personIds: listPersonIds([vertex, sibling]), isDashed: false, points })
+  }
+  return connectors
 }

@@ -7,6 +7,8 @@ import { createDisjointSets } from './disjointSets.js'
  * @property {string | null} personId
  * @property {number} birthIndex The rank by birth date, with undated people last.
  * @property {Vertex[]} partners
+ * @property {{ parent: Vertex, isDashed: boolean }[]} parentLinks
+ * @property {{ parent: Vertex, child: Vertex }[]} childEdges Set by `assignRows`.
  * @property {Family[]} parentFamilies
  * @property {Family[]} childFamilies
  * @property {string[] | null} routedPersonIds For a waypoint, the people whom its line connects.
@@ -15,7 +17,7 @@ import { createDisjointSets } from './disjointSets.js'
  *
  * @typedef {object} Family The children whom the same parents have in the same way.
  * @property {Vertex[]} parents
- * @property {Vertex[]} children
+ * @property {Vertex[]} children In birth order.
  * @property {boolean} isDashed
  * @property {Vertex[]} hiddenChildren Those who are placed here by a sibling link, and get no line to the parents.
  *
@@ -24,14 +26,26 @@ import { createDisjointSets } from './disjointSets.js'
 
 export const compareText = (text, otherText) => Number(text > otherText) - Number(text < otherText)
 
-// Coordinates start as NaN, so that the engine stores them as floats from the start and never converts the objects.
+// Coordinates start as null, so that the engine never changes how the objects store them.
 export function createVertex (personId, birthIndex) {
-  return { personId, birthIndex, routedPersonIds: null, partners: [], parentFamilies: [], childFamilies: [], block: null, offset: NaN, x: NaN, y: NaN }
+  return { personId, birthIndex, routedPersonIds: null, partners: [], parentLinks: [], childEdges: [], parentFamilies: [], childFamilies: [], block: null, offset: null, x: null, y: null }
 }
 
-export const listPersonIds = (vertices) => [].concat(...vertices.map((vertex) => vertex.routedPersonIds ?? vertex.personId))
+export const compareBirthOrder = (vertex, otherVertex) => vertex.birthIndex - otherVertex.birthIndex
 
-export const createBlock = (members, row = 0) => ({ members, row, x: NaN, width: NaN, targetX: NaN, pendingCount: 0, parentLinks: null, childLinks: null })
+export function listPersonIds (vertices) {
+  const personIds = []
+  for (const { personId, routedPersonIds } of vertices) {
+    if (routedPersonIds) personIds.push(...routedPersonIds)
+    else personIds.push(personId)
+  }
+  return personIds
+}
+
+/** The fields after `width` are the working state of the later steps. */
+export function createBlock (members, row = 0) {
+  return { members, row, x: null, width: null, targetX: null, pendingCount: 0, isInComponent: false, isSorted: false, olderBlocks: [], parentLinks: null, childLinks: null }
+}
 
 export function createFamily (parents, isDashed) {
   const family = { parents, children: [], isDashed, hiddenChildren: [] }
@@ -46,25 +60,39 @@ export function addChild (family, child) {
 
 /** The id breaks ties, so that every device draws the same picture. */
 function createVertices (people) {
-  return people
-    .map((person) => ({ id: person.id, sortKey: `${getDateSortKey(person.birthDate) || '~'} ${person.name} ${person.id}` }))
-    .sort((person, otherPerson) => compareText(person.sortKey, otherPerson.sortKey))
-    .map(({ id }, index) => createVertex(id, index))
+  const idsBySortKey = new Map()
+  for (const { id, name, birthDate } of people) idsBySortKey.set(`${getDateSortKey(birthDate) || '~'} ${name} ${id}`, id)
+  return [...idsBySortKey.keys()].sort().map((sortKey, index) => createVertex(idsBySortKey.get(sortKey), index))
 }
 
-function createFamilies (parentLinks) {
-  const familiesByKey = new Map()
-  for (const [child, childLinks] of groupBy(parentLinks, (link) => link.to)) {
-    for (const isDashed of [false, true]) {
-      const parents = childLinks.filter((link) => link.isDashed === isDashed).map((link) => link.from).slice(0, 2)
-      if (parents[0] === parents[1]) parents.pop()
-      if (parents.length === 0) continue
-      const key = `${parents[0].birthIndex} ${parents[1]?.birthIndex} ${isDashed}`
-      if (!familiesByKey.has(key)) familiesByKey.set(key, createFamily(parents, isDashed))
-      addChild(familiesByKey.get(key), child)
+/** Returns the two eldest of the parents whom `child` has in one way. */
+function listParents ({ parentLinks }, isDashed) {
+  const parents = []
+  for (const link of parentLinks) if (link.isDashed === isDashed && !parents.includes(link.parent)) parents.push(link.parent)
+  if (parents.length > 2) return parents.sort(compareBirthOrder).slice(0, 2)
+  return parents.length === 2 && parents[0].birthIndex > parents[1].birthIndex ? [parents[1], parents[0]] : parents
+}
+
+function createFamilies (vertices) {
+  const families = []
+
+  function addToFamily (child, isDashed) {
+    const parents = listParents(child, isDashed)
+    if (parents.length === 0) return
+    let family = parents[0].childFamilies.find((other) => other.parents[0] === parents[0] && other.parents[1] === parents[1] && other.isDashed === isDashed)
+    if (!family) {
+      family = createFamily(parents, isDashed)
+      families.push(family)
     }
+    addChild(family, child)
   }
-  return [...familiesByKey.values()]
+
+  for (const child of vertices) {
+    if (child.parentLinks.length === 0) continue
+    addToFamily(child, false)
+    addToFamily(child, true)
+  }
+  return families
 }
 
 /** Siblings without parents join the family of a sibling, or one with an invisible parent. */
@@ -82,8 +110,11 @@ function groupSiblings ({ vertices, families, siblingPairs }) {
       addChild(family, sibling)
       family.hiddenChildren.push(sibling)
     }
+    family.children.sort(compareBirthOrder)
   }
 }
+
+const comparePairs = (pair, otherPair) => pair[0].birthIndex - otherPair[0].birthIndex || pair[1].birthIndex - otherPair[1].birthIndex
 
 /** Spouses are couples, and so are two parents of a child. */
 function createCouples (pairs) {
@@ -95,20 +126,23 @@ function createCouples (pairs) {
   })
 }
 
-/** @returns {{ vertices: Vertex[], families: Family[], couples: Vertex[][], siblingPairs: Vertex[][] }} */
+/** @returns {{ vertices: Vertex[], verticesById: Map<string, Vertex>, families: Family[], couples: Vertex[][], siblingPairs: Vertex[][] }} */
 export function createFamilyGraph (people, relations) {
   const vertices = createVertices(people)
-  const verticesById = new Map(vertices.map((vertex) => [vertex.personId, vertex]))
-  const links = relations
-    .map(({ kind, fromPersonId, toPersonId, parentType = 'birth' }) =>
-      ({ kind, from: verticesById.get(fromPersonId), to: verticesById.get(toPersonId), isDashed: parentType !== 'birth' }))
-    .filter(({ from, to }) => from && to && from !== to)
-    .sort((link, otherLink) => link.from.birthIndex - otherLink.from.birthIndex || link.to.birthIndex - otherLink.to.birthIndex)
-  const listPairs = (kind) => links.filter((link) => link.kind === kind).map(({ from, to }) => [from, to])
+  const verticesById = new Map()
+  for (const vertex of vertices) verticesById.set(vertex.personId, vertex)
+  const pairsByKind = { spouse: [], sibling: [] }
+  for (const { kind, fromPersonId, toPersonId, parentType = 'birth' } of relations) {
+    const from = verticesById.get(fromPersonId)
+    const to = verticesById.get(toPersonId)
+    if (!from || !to || from === to) continue
+    if (kind === 'parent') to.parentLinks.push({ parent: from, isDashed: parentType !== 'birth' })
+    else pairsByKind[kind].push([from, to])
+  }
 
-  const families = createFamilies(links.filter((link) => link.kind === 'parent'))
-  const couples = createCouples([...listPairs('spouse'), ...families.map((family) => family.parents)])
-  const graph = { vertices, families, couples, siblingPairs: listPairs('sibling') }
+  const families = createFamilies(vertices)
+  const couples = createCouples([...pairsByKind.spouse.sort(comparePairs), ...families.map((family) => family.parents)])
+  const graph = { vertices, verticesById, families, couples, siblingPairs: pairsByKind.sibling.sort(comparePairs) }
   groupSiblings(graph)
   return graph
 }
