@@ -20,7 +20,7 @@ const ROMANIZATION_SCHEMES = [
     before: [[/ου/g, 'ou'], [/^μπ/, 'b'], [/μπ/g, 'mb'], [/^ντ/, 'd'], [/φ/g, 'ph'], [/ь(?=[яе])/g, 'i'], [/кс/g, 'x']],
     after: [[/[iy]y$/, 'y'], [/iy(?=[aeu])/g, 'i'], [/ey$/, 'ei']]
   },
-  { before: [[/^е/, 'ye'], [/ё/g, 'yo'], [/[гхχ]/g, 'h'], [/ж/g, 'z'], [/[чцћ]/g, 'c'], [/ш/g, 's'], [/й/g, 'j'], [/я/g, 'ja'], [/ю/g, 'ju']], after: [] }
+  { before: [[/^е/, 'ye'], [/γι(?=[αοω])/g, 'y'], [/ё/g, 'yo'], [/[гхχ]/g, 'h'], [/ж/g, 'z'], [/[чцћ]/g, 'c'], [/ш/g, 's'], [/й/g, 'j'], [/я/g, 'ja'], [/ю/g, 'ju']], after: [] }
 ]
 
 const applyReplacements = (text, replacements) => replacements.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text)

@@ -9,7 +9,7 @@ const MAX_PERSON_COUNT = 200
 const splitName = (name) => getNameSortKey(name).replace(/'/g, '').split(/[^a-z0-9]+/).filter(Boolean)
 
 /**
- * Resolves "my grandmother", "Rosa's children" and "my mother's sister" to people.
+ * Resolves "my grandmother", "Rosa's children", "children of Rosa" and "my mother's sister" to people.
  * @returns {import('../search/searchService.js').PersonResolver}
  */
 export function createKinshipResolver ({ records, settings, kinship: kinshipService, search }) {
@@ -39,8 +39,26 @@ export function createKinshipResolver ({ records, settings, kinship: kinshipServ
     return (matches.length > 0 ? matches : people.filter(({ gender }) => gender === null)).map((person) => person.id)
   }
 
-  return async (text) => {
-    const words = splitWords(text)
+  async function findRelativesOfPeople (personIds, query) {
+    const idLists = await Promise.all(personIds.slice(0, MAX_NAMESAKE_COUNT).map((id) => findRelativeIds(id, query)))
+    return [...new Set(idLists.flat())].slice(0, MAX_PERSON_COUNT)
+  }
+
+  /** Resolves `<term> of <name>`, with the longest term and the longest name that fit. */
+  async function resolveOfPhrases (words) {
+    const ofIndex = words.findIndex((word) => word.text.toLowerCase() === 'of')
+    const startIndex = words.findIndex((_, index) => index < ofIndex && readKinshipTerm(words, index)?.endIndex === ofIndex)
+    if (startIndex === -1) return []
+    for (let endIndex = Math.min(words.length, ofIndex + 1 + MAX_NAME_WORD_COUNT); endIndex > ofIndex + 1; endIndex--) {
+      const people = await findPeopleNamed(words.slice(ofIndex + 1, endIndex).map((word) => word.text).join(' '))
+      if (people.length === 0) continue
+      const personIds = await findRelativesOfPeople(people.map((person) => person.id), readKinshipTerm(words, startIndex).query)
+      return [{ start: words[startIndex].start, end: words[endIndex - 1].end, personIds }]
+    }
+    return []
+  }
+
+  async function resolvePossessivePhrases (words) {
     const phrases = []
     let firstFreeIndex = 0
     for (let index = 0; index < words.length - 1; index++) {
@@ -49,10 +67,16 @@ export function createKinshipResolver ({ records, settings, kinship: kinshipServ
       if (!term) continue
       const continuesPhrase = phrases.length > 0 && index < firstFreeIndex
       const owner = continuesPhrase ? phrases.pop() : await resolveOwner(words, index, firstFreeIndex)
-      const idLists = await Promise.all(owner.personIds.slice(0, MAX_NAMESAKE_COUNT).map((id) => findRelativeIds(id, term.query)))
-      phrases.push({ start: owner.start, end: words[term.endIndex - 1].end, personIds: [...new Set(idLists.flat())].slice(0, MAX_PERSON_COUNT) })
+      phrases.push({ start: owner.start, end: words[term.endIndex - 1].end, personIds: await findRelativesOfPeople(owner.personIds, term.query) })
       firstFreeIndex = term.endIndex
     }
+    return phrases
+  }
+
+  return async (text) => {
+    const words = splitWords(text)
+    const possessivePhrases = await resolvePossessivePhrases(words)
+    const phrases = possessivePhrases.length > 0 ? possessivePhrases : await resolveOfPhrases(words)
     return phrases.filter((phrase) => phrase.personIds.length > 0)
   }
 }

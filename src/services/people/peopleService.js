@@ -27,7 +27,18 @@ function assertLifeDatesValid (values) {
 }
 
 export function createPeopleService ({ database, records, access, settings, kinship, createId, deriveId }) {
-  const getSelfPersonId = () => settings.getSetting('selfPersonId')
+  // Every list of people needs this setting, so it is kept until a setting changes.
+  let cache = {}
+  records.subscribe(({ topics }) => {
+    if (topics.includes('setting')) cache = {}
+  })
+
+  async function getSelfPersonId () {
+    // A change during the read replaces `cache`, and must not receive this value.
+    const currentCache = cache
+    if (!('selfPersonId' in currentCache)) currentCache.selfPersonId = await settings.getSetting('selfPersonId')
+    return currentCache.selfPersonId
+  }
 
   // A PersonNote has a deterministic id, so it is cleared and never deleted.
   records.addDeletionRule('person', async (transaction, personIds) => {

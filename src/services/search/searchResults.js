@@ -34,19 +34,24 @@ const RESULT_KINDS = {
 export async function loadResults (library, { hits, query, correctedQuery }) {
   const exactPatterns = createPatterns(query.clauses)
   const approximatePatterns = correctedQuery && createPatterns(correctedQuery.clauses)
+  const getPatterns = (hit) => hit.isApproximate ? approximatePatterns : exactPatterns
+  const isExplained = (result) => getPatterns(result).every((pattern) => result.matchedWords[pattern.clauseIndex] !== undefined)
   const resultsByHit = new Map()
   for (const [kind, { loadRecords, getTitle, getFields }] of Object.entries(RESULT_KINDS)) {
     const hitsById = new Map(hits.filter((hit) => hit.kind === kind).map((hit) => [hit.id, hit]))
-    const ids = [...hitsById.keys()]
-    const [records, contentsById] = await Promise.all([loadRecords(library, ids), loadSourceContents(library.database, kind, ids)])
-    for (const record of records) {
+
+    function describeRecord (record, sourceFields) {
       const hit = hitsById.get(record.id)
-      const description = describeMatch(
-        { title: getTitle(record), isName: kind === 'person', getFields: () => [...getFields(record), ...contentsById.get(record.id).fields] },
-        hit.isApproximate ? approximatePatterns : exactPatterns
-      )
+      const description = describeMatch({ title: getTitle(record), isName: kind === 'person', getFields: () => [...getFields(record), ...sourceFields] }, getPatterns(hit))
       resultsByHit.set(hit, { ...hit, ...description, [kind]: record })
     }
+
+    const records = await loadRecords(library, [...hitsById.keys()])
+    for (const record of records) describeRecord(record, [])
+    // Each source costs a statement, so they are read only for matches that the record's own fields do not explain.
+    const unexplainedRecords = records.filter((record) => !isExplained(resultsByHit.get(hitsById.get(record.id))))
+    const contentsById = await loadSourceContents(library.database, kind, unexplainedRecords.map((record) => record.id))
+    for (const record of unexplainedRecords) describeRecord(record, contentsById.get(record.id).fields)
   }
   return hits.flatMap((hit) => resultsByHit.get(hit) ?? [])
 }

@@ -51,7 +51,7 @@ const UnsetFilterChips = memo(function UnsetFilterChips ({ filterState: { labels
 })
 
 /** The filters that are set come first, so none of them narrows the results from beyond the screen's edge. */
-export function FilterBar ({ counts, filterState }) {
+export const FilterBar = memo(function FilterBar ({ counts, filterState }) {
   const styles = useStyles(createStyles)
   const { filters, labels, setFilter, removeFilter } = filterState
   const setChips = FILTER_CHIPS.filter(({ name }) => labels[name])
@@ -67,7 +67,7 @@ export function FilterBar ({ counts, filterState }) {
       <UnsetFilterChips filterState={filterState} />
     </ChipRow>
   )
-}
+})
 
 const createStyles = ({ spacing }) => ({
   bar: { marginTop: spacing.sm }

@@ -115,6 +115,7 @@ describe('in a family', () => {
     ['my half brother', ['Ulf']],
     ['my cousins', ['Elin']],
     ['Rosa’s children', ['Me', 'Nils']],
+    ['children of Rosa', ['Me', 'Nils']],
     ["nils' father", ['Erik']],
     ["my mum's sister", ['Birgit']],
     ['my wife', []]
