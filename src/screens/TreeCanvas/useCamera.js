@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { startTransition, useCallback, useState } from 'react'
 import { useAnimatedReaction, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 import { getDetailLevel } from '../../domain/trees/viewport.js'
@@ -35,11 +35,13 @@ export function useCamera (initialCamera, size) {
   const scale = useSharedValue(initialCamera.scale)
   const drawnCamera = useSharedValue(initialCamera)
   const [region, setRegion] = useState(() => getRegion(initialCamera, size))
+  // A transition renders in slices, so mounting many cards does not block the JavaScript thread.
+  const drawRegion = useCallback((nextRegion) => startTransition(() => setRegion(nextRegion)), [])
 
   useAnimatedReaction(() => ({ x: x.get(), y: y.get(), scale: scale.get() }), (camera) => {
     if (!needsRedraw(camera, drawnCamera.get(), size)) return
     drawnCamera.set(camera)
-    scheduleOnRN(setRegion, getRegion(camera, size))
+    scheduleOnRN(drawRegion, getRegion(camera, size))
   })
 
   const transformStyle = useAnimatedStyle(() => ({

@@ -26,7 +26,7 @@ export const PersonCard = memo(function PersonCard ({ person, x, y, isCompact = 
       aria-selected={state === 'selected'}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={() => onActivate(person.id)}
-      style={[styles.card, styles[state], { left: x - CARD_WIDTH / 2, top: y - CARD_HEIGHT / 2 }]}
+      style={[styles.card, !isCompact && styles.shadow, styles[state], { left: x - CARD_WIDTH / 2, top: y - CARD_HEIGHT / 2 }]}
     >
       <PersonAvatar person={person} size={isCompact ? 68 : 54} style={styles.avatar} />
       <Text variant={isCompact ? 'title' : 'nameSmall'} numberOfLines={1} allowFontScaling={false} selectable={false}>{getFirstName(person.name)}</Text>
@@ -46,9 +46,9 @@ const createStyles = ({ colors, radii, shadows, spacing }) => ({
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.card
+    backgroundColor: colors.surface
   },
+  shadow: { boxShadow: shadows.card },
   avatar: { marginBottom: spacing.xs, pointerEvents: 'none' },
   selected: { borderWidth: 2, borderColor: colors.primary, boxShadow: shadows.accent },
   target: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryContainer, transform: [{ scale: 1.15 }] },
