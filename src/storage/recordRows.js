@@ -74,11 +74,11 @@ export async function selectCopies (queryable, logicalKeys) {
   return copiesByKey
 }
 
-/** Returns the oldest rows that the server has not acknowledged. */
+/** Returns the oldest rows that the server has not acknowledged. In `excludedCollectionIds`, null is the vault. */
 export async function selectPendingRows (queryable, limit, excludedCollectionIds = []) {
   const sqlRows = await queryable.all(
     `SELECT * FROM record WHERE is_pending = 1 AND coalesce(collection_id, '') NOT IN ${ID_LIST_SQL} ORDER BY updated_at, rowid LIMIT ?`,
-    [JSON.stringify(excludedCollectionIds), limit]
+    [JSON.stringify(excludedCollectionIds.map((id) => id ?? '')), limit]
   )
   return sqlRows.map(parseRow)
 }

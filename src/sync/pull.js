@@ -1,6 +1,7 @@
 import { readDeviceState, writeDeviceState } from '../storage/deviceState.js'
 import { selectQuarantinedRecords } from '../storage/quarantine.js'
 import { getRowKey, selectRows } from '../storage/recordRows.js'
+import { eraseSharedRows } from './collections/eraseSharedRows.js'
 import { decryptServerRecord, isNewerThanRow, storeServerRecords } from './serverRecords.js'
 
 export const getCursorName = (collectionId) => `cursor:${collectionId ?? 'vault'}`
@@ -14,9 +15,9 @@ async function decryptNewRecords (context, serverRecords) {
 }
 
 /** Drops the records that moved out of the collection. The user's own arrive from their vault instead. */
-async function applyRemovals ({ records, userId }, transaction, collectionId, removals) {
+async function applyRemovals (context, transaction, collectionId, removals) {
   const rows = [...(await selectRows(transaction, removals)).values()]
-  await records.eraseRows(transaction, rows.filter((row) => row.collectionId === collectionId && row.ownerId !== userId && !row.isPending))
+  await eraseSharedRows(context, transaction, rows.filter((row) => row.collectionId === collectionId && row.ownerId !== context.userId && !row.isPending))
 }
 
 /** Pulls one scope up to `version`. Calls `onProgress` with the count of new records in each page. */

@@ -37,9 +37,11 @@ async function loadBatchState (client, userId, ops) {
   const versions = await lockScopes(client, userId, scopeIds)
   // Read after the lock, so that a member who was removed while this request waited is refused.
   const collectionIds = [...versions.keys()].filter((scopeId) => scopeId !== userId)
-  const roles = await selectRoles(client, userId, collectionIds)
   const keyVersions = await selectKeyVersions(client, collectionIds)
   const records = await selectRecords(client, ops)
+  // A record may have moved to a collection that no op names. The role there decides whether a refusal returns it.
+  const destinationIds = listDistinctCollectionIds([...records.values()]).filter((id) => id !== null && !scopeIds.includes(id))
+  const roles = await selectRoles(client, userId, [...collectionIds, ...destinationIds])
   // An op that was applied before is now superseded, so no other op can be a repetition.
   const supersededOps = ops.filter((op) => isSuperseded(op, records.get(getRecordKey(op))))
   const appliedResults = await selectAppliedResults(client, userId, supersededOps.map((op) => op.opId))

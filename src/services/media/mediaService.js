@@ -1,5 +1,6 @@
 import { encodeBase64 } from '../../crypto/encoding.js'
 import { MAX_MEDIA_PER_MEMORY, assertMediaCountAllowed } from '../../domain/mediaRules.js'
+import { canWriteRecord } from '../../domain/sharing/permissions.js'
 import { selectPicturesOfPerson } from '../../storage/personPictures.js'
 import { listRecords } from '../../storage/recordQueries.js'
 import { createDraftFactory } from './mediaDrafts.js'
@@ -17,7 +18,7 @@ export function createMediaEdit ({ id, ownerId, collectionId, updatedAt, ...draf
 }
 
 export function createMediaService (library) {
-  const { adapters, database, records, fileStore, userId, clock, createId } = library
+  const { adapters, database, directory, records, fileStore, userId, clock, createId } = library
   const createDraft = createDraftFactory(library)
   let unsubscribe
   let cleanup = Promise.resolve()
@@ -80,7 +81,10 @@ export function createMediaService (library) {
       if (mediaItems.length > originalItems.length) assertMediaCountAllowed(mediaItems.length)
       const liveIds = new Set((await records.getMany('media', mediaItems.map((item) => item.id))).map((item) => item.id))
       const additionsAndChanges = mediaItems.map((item, position) => {
-        if (liveIds.has(item.id)) return { entity: 'media', id: item.id, fields: { memoryId, position, caption: item.caption }, baseFields: originalItems.find(({ id }) => id === item.id) }
+        const baseFields = originalItems.find(({ id }) => id === item.id)
+        // The user's own memory can hold a photo that they may not edit. Only a change of its caption is refused.
+        const isOptional = item.caption === baseFields?.caption
+        if (liveIds.has(item.id)) return { entity: 'media', id: item.id, fields: { memoryId, position, caption: item.caption }, baseFields, isOptional }
         // An item that was deleted elsewhere while the editor was open comes back under a new id.
         return createMediaEdit({ ...item, id: item.updatedAt ? createId() : item.id }, { memoryId, position })
       })
@@ -102,6 +106,10 @@ export function createMediaService (library) {
 
     /** A `mediaId` of null removes the portrait and keeps its photo. */
     setPortrait: (personId, mediaId) => records.commit([{ entity: 'person', id: personId, fields: { coverMediaId: mediaId } }]),
+
+    /** A draft has neither an owner nor a collection, and can always be removed. @param {Media} media */
+    canRemoveMedia: ({ ownerId = userId, collectionId = null }) =>
+      canWriteRecord({ userId, role: directory.getRole(collectionId) }, { entity: 'media', ownerId }, 'delete'),
 
     deleteMedia: (id) => records.commit([createDeletion({ id })]),
 

@@ -38,10 +38,15 @@ export function createCollectionsService (library) {
     return [...memoryIds.map((id) => ({ entity: 'memory', id })), ...mediaItems.map(({ id }) => ({ entity: 'media', id }))]
   }
 
-  /** @param {{ kind?: 'tree' | 'memories' | 'chat', name: string, peerEmail?: string }} values @returns {Promise<string>} The collection's id. */
-  async function createCollection ({ kind = 'memories', ...details }) {
+  async function registerCollection ({ kind = 'memories', ...details }) {
     const id = createId()
     await api.collections.createCollection({ id, kind, peerEmail: details.peerEmail, ...await keyService.createFirstKey(id, parseDetails(details)) })
+    return id
+  }
+
+  /** @param {{ kind?: 'tree' | 'memories' | 'chat', name: string, peerEmail?: string }} values @returns {Promise<string>} The collection's id. */
+  async function createCollection (values) {
+    const id = await registerCollection(values)
     await sync.synchronize()
     return id
   }
@@ -101,7 +106,9 @@ export function createCollectionsService (library) {
 
     /** Puts a tree, with its nodes, relations, people and their portraits, into a new collection. Returns the collection's id. */
     async shareTree (treeId) {
-      const collectionId = await createCollection({ kind: 'tree', name: (await records.get('tree', treeId)).name })
+      const collectionId = await registerCollection({ kind: 'tree', name: (await records.get('tree', treeId)).name })
+      // The intents are stored even if this sync fails, or the collection would stay empty.
+      const [{ reason: syncError }] = await Promise.allSettled([sync.synchronize()])
       const content = await selectTreeContent(database, treeId)
       await queueIntents(collectionId, 'add', [
         { entity: 'tree', id: treeId },
@@ -109,6 +116,7 @@ export function createCollectionsService (library) {
         ...content.nodes.map(({ id }) => ({ entity: 'treeNode', id })),
         ...content.relations.map(({ id }) => ({ entity: 'relation', id }))
       ])
+      if (syncError) throw syncError
       return collectionId
     },
 

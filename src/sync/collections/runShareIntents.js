@@ -1,7 +1,7 @@
 import { encryptRecord } from '../../crypto/recordEnvelope.js'
 import { canAddRecords, canWriteRecord } from '../../domain/sharing/permissions.js'
 import { getRowKey, selectCopies, selectRows } from '../../storage/recordRows.js'
-import { deleteShareIntents, insertShareIntents, selectShareIntents } from '../../storage/shareIntents.js'
+import { deleteShareIntents, insertShareIntents, selectShareIntents, selectSharedCollectionIds } from '../../storage/shareIntents.js'
 import { createCopyRow } from './purgeCollection.js'
 
 const BATCH_INTENT_COUNT = 250
@@ -52,11 +52,21 @@ async function sendMoves ({ adapters, api, database, keyring, records }, collect
   return movedPlans
 }
 
+/** Cancels each plan that would share media whose memory has left the collection since the intent was queued. */
+async function cancelUnsharedMedia (transaction, collection, plans) {
+  // A tree holds portraits without their memories.
+  if (collection.kind !== 'memories') return plans
+  const getMemoryId = ({ sharedRow }) => sharedRow?.entity === 'media' && sharedRow.fields.memoryId
+  const collectionIdsById = await selectSharedCollectionIds(transaction, 'memory', plans.map(getMemoryId).filter(Boolean))
+  return plans.map((plan) => getMemoryId(plan) && !collectionIdsById.get(getMemoryId(plan)).includes(collection.id) ? { intent: plan.intent } : plan)
+}
+
 async function runBatch (context, collection, intents) {
   const { database, records } = context
   const plans = await database.transaction(async (transaction) => {
     const copiesByKey = await selectCopies(transaction, intents)
-    const plans = intents.map((intent) => ({ intent, ...planIntent(context, collection, intent, copiesByKey.get(getRowKey(intent))) }))
+    const requestedPlans = intents.map((intent) => ({ intent, ...planIntent(context, collection, intent, copiesByKey.get(getRowKey(intent))) }))
+    const plans = await cancelUnsharedMedia(transaction, collection, requestedPlans)
     await records.writeRows(transaction, plans.flatMap((plan) => plan.newRow ?? []))
     const portraitIds = plans.flatMap(({ sharedRow }) => sharedRow?.fields.coverMediaId ?? [])
     await insertShareIntents(transaction, portraitIds.map((id) => ({ collectionId: collection.id, entity: 'media', id, action: 'add' })))

@@ -5,7 +5,7 @@ import { Button, IconButton, SkeletonRows, Text, TextField } from '../../../comp
 import { MAX_NAME_LENGTH } from '../../../domain/limits.js'
 import { MAX_MEDIA_PER_MEMORY } from '../../../domain/mediaRules.js'
 import { MEDIA_KIND_NOUNS } from '../../../domain/mediaText.js'
-import { useActionMenu } from '../../../hooks/index.js'
+import { useActionMenu, useLibrary } from '../../../hooks/index.js'
 import { useStyles, useTheme } from '../../../theme/index.js'
 
 const TILE_SIZE = 64
@@ -19,6 +19,7 @@ function moveItem (items, fromIndex, toIndex) {
 export function MediaField ({ control, capture }) {
   const { radii } = useTheme()
   const styles = useStyles(createStyles)
+  const { canRemoveMedia } = useLibrary().media
   const openActionMenu = useActionMenu()
   const { field: { value: mediaItems, onChange } } = useController({ control, name: 'media' })
 
@@ -27,7 +28,7 @@ export function MediaField ({ control, capture }) {
       index > 1 && { label: 'Move to the top', icon: 'star-outline', onPress: () => onChange(moveItem(mediaItems, index, 0)) },
       index > 0 && { label: 'Move up', icon: 'arrow-up', onPress: () => onChange(moveItem(mediaItems, index, index - 1)) },
       index < mediaItems.length - 1 && { label: 'Move down', icon: 'arrow-down', onPress: () => onChange(moveItem(mediaItems, index, index + 1)) },
-      { label: 'Remove', icon: 'trash-outline', isDestructive: true, onPress: () => onChange(mediaItems.filter((item) => item !== mediaItems[index])) }
+      canRemoveMedia(mediaItems[index]) && { label: 'Remove', icon: 'trash-outline', isDestructive: true, onPress: () => onChange(mediaItems.filter((item) => item !== mediaItems[index])) }
     ].filter(Boolean)
   })
 
@@ -44,7 +45,9 @@ export function MediaField ({ control, capture }) {
           <View key={media.id} style={styles.row}>
             <MediaTile media={media} style={styles.tile} />
             <TextField label={`Caption for ${itemName}`} isLabelHidden placeholder='Add a caption' maxLength={MAX_NAME_LENGTH} value={media.caption} onChangeText={setCaption} style={styles.growing} />
-            <IconButton variant='plain' icon='ellipsis-vertical' label={`Move or remove ${itemName}`} onPress={() => openItemMenu(index)} />
+            {(mediaItems.length > 1 || canRemoveMedia(media)) && (
+              <IconButton variant='plain' icon='ellipsis-vertical' label={`Move or remove ${itemName}`} onPress={() => openItemMenu(index)} />
+            )}
           </View>
         )
       })}
