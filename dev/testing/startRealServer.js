@@ -8,8 +8,8 @@ const ENTRY_PATH = resolve('server/dev/childProcess.js')
 
 /**
  * Starts the real server on a temporary database, in a child process because Jest cannot load its ES module dependencies.
- * @param {{ dumpPath?: string, mediaDirectory?: string }} [options] See `startDevServer`.
- * @returns {Promise<{ url: string, databaseUrl: string, mediaDirectory: string, getLatestCode: (email: string) => Promise<string>, setLoginClaims: (claims: object) => Promise<void>, getLog: () => Promise<string>, close: () => Promise<void> }>}
+ * @param {{ databaseUrl?: string, dumpPath?: string, mediaDirectory?: string }} [options] See `startDevServer`.
+ * @returns {Promise<{ url: string, databaseUrl: string, mediaDirectory: string, getLatestCode: (email: string) => Promise<string>, setLoginClaims: (claims: object) => Promise<void>, getLog: () => Promise<string>, kill: () => void, close: () => Promise<void> }>}
  */
 export async function startRealServer (options = {}) {
   const child = fork(ENTRY_PATH, [JSON.stringify(options)], { execArgv: [] })
@@ -34,6 +34,7 @@ export async function startRealServer (options = {}) {
     getLatestCode: (email) => callMethod('getLatestCode', email),
     setLoginClaims: (claims) => callMethod('setLoginClaims', claims),
     getLog: () => callMethod('getLog'),
+    kill: () => child.kill('SIGKILL'),
 
     async close () {
       if (child.connected) child.disconnect()
