@@ -104,6 +104,32 @@ describe.each(CONTRACT_SERVERS)('%s', (serverName, startServer) => {
     expect(await nils.memories.listMemories()).toMatchObject([{ title: 'What I added to Picnic', media: [{ id: mediaId }] }])
   })
 
+  test("a removed editor keeps the photo that they added to the owner's memory", async () => {
+    const collectionId = await shareMemory()
+    const mediaId = await addPhoto(nils, memory.id)
+    await nils.sync.synchronize()
+    await maja.members.removeMember(collectionId, findMember(maja, collectionId, nils))
+
+    await nils.sync.synchronize()
+
+    expect(await nils.memories.listMemories()).toMatchObject([{ title: 'What I added to Picnic', media: [{ id: mediaId }] }])
+  })
+
+  test("an edit made during the sync that finds its collection deleted reaches the owner's other device", async () => {
+    const collectionId = await shareMemory()
+    const tablet = await unlockTablet()
+    await maja.collections.deleteCollection(collectionId)
+    const { listScopes } = tablet.api.sync
+    jest.spyOn(tablet.api.sync, 'listScopes').mockImplementationOnce(async () => {
+      await editMemory(tablet, memory.id, 'Picnic in the rain')
+      return listScopes()
+    })
+
+    await synchronizeAll(tablet, maja)
+
+    expect(await listTitles(maja)).toEqual(['Picnic in the rain'])
+  })
+
   test("a viewer edits their own memory although it holds another member's photo", async () => {
     const collectionId = await shareMemory()
     const memoryId = await nils.memories.saveMemory({ title: 'Wasps' })

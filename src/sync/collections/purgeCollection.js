@@ -7,6 +7,7 @@ import { releaseRecordsOfCollection } from '../../storage/quarantine.js'
 import { selectRowsInCollection } from '../../storage/recordRows.js'
 import { deleteShareIntentsOfCollection } from '../../storage/shareIntents.js'
 import { getCursorName } from '../pull.js'
+import { eraseSharedRows } from './eraseSharedRows.js'
 
 /** Returns a pending row that copies `row` into a scope, under the same logical id. */
 export function createCopyRow ({ userId, clock }, row, { id, collectionId }) {
@@ -56,10 +57,13 @@ export async function purgeCollection (context, collection) {
     // An owner's own records were moved to the vault, and arrive from there.
     const isMovedOut = (row) => collection.role === 'owner' && row.ownerId === userId && row.id === row.logicalId &&
       SHAREABLE_ENTITIES.includes(row.entity) && !row.fields?.postId
-    const rows = (await selectRowsInCollection(transaction, collection.id)).filter((row) => !isMovedOut(row))
+    const allRows = await selectRowsInCollection(transaction, collection.id)
+    const rows = allRows.filter((row) => !isMovedOut(row))
+    // A pull skips a pending row, and the collection's key is about to go.
+    await records.writeRows(transaction, allRows.filter((row) => isMovedOut(row) && row.isPending).map((row) => ({ ...row, collectionId: null, version: null })))
     await records.writeRows(transaction, await createRescuedRows(context, collection, rows))
     await insertOtherVersions(transaction, rows.filter((row) => row.isPending && row.ownerId !== userId).map((row) => ({ ...row, reason: 'forbidden' })))
-    await records.eraseRows(transaction, rows)
+    await eraseSharedRows(context, transaction, rows)
     await releaseRecordsOfCollection(transaction, collection.id)
     await deleteShareIntentsOfCollection(transaction, collection.id)
     await writeDeviceState(transaction, getCursorName(collection.id), 0)
