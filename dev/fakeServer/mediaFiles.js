@@ -1,3 +1,4 @@
+import { createChatMediaRule } from '../../server/src/chat/chatMediaRule.js'
 import { canReadFile } from '../../server/src/media/files.js'
 import { createListingRule, getFileIds } from '../../server/src/media/rules.js'
 
@@ -26,7 +27,10 @@ export function createMediaFiles ({ state, realtime }) {
         if (!state.filesById.has(id)) state.filesById.set(id, { id, uploaderId: userId, storageKey: null, bytes: null, isCounted: false })
       }
       const readableIds = new Set(fileIds.filter((id) => canReadFile(userId, getFile(userId, id))))
-      return createListingRule((fileId) => readableIds.has(fileId))
+      const chatIds = new Set(ops.map((op) => op.collectionId).filter((id) => state.collectionsById.get(id)?.kind === 'chat'))
+      const checkListing = createListingRule((fileId) => readableIds.has(fileId))
+      const checkChatAuthor = createChatMediaRule(userId, chatIds)
+      return (write) => checkChatAuthor(write) ?? checkListing(write)
     },
 
     updateFileUsage () {

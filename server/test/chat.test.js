@@ -24,6 +24,13 @@ async function startChat (context) {
 
 const createGame = async (socket, collectionId) => socket.emitWithAck('game:create', { mode: 'match', seed: 7, message: createMessage(collectionId) })
 
+/** Returns the fields that identify the new Media record in later ops. */
+async function pushPhoto (session, collectionId) {
+  const photo = { entity: 'media', id: randomUUID(), collectionId, references: { kind: 'photo', fileIds: [randomUUID()] } }
+  await session.pushOps([createOp(photo)])
+  return photo
+}
+
 test("two instances deliver each other's messages", async (context) => {
   const { peer, collectionId, socket } = await startChat(context)
   const peerSocket = await (await startInstance(context, getDatabaseUrl())).connectSocket(peer)
@@ -111,6 +118,31 @@ test("the creator of a direct chat cannot delete the other member's message", as
   const { connectSocket, host, peer, collectionId } = await startChat(context)
   const { record: { id } } = await (await connectSocket(peer)).emitWithAck('message:send', createMessage(collectionId))
   assert.equal((await host.pushOps([createDeleteOp({ entity: 'message', id, collectionId })]))[0].error.code, 'forbidden')
+})
+
+test("a member cannot overwrite another member's photo", async (context) => {
+  const { host, peer, collectionId } = await startChat(context)
+  const photo = await pushPhoto(host, collectionId)
+  assert.equal((await peer.pushOps([createOp({ ...photo, updatedAt: 2000 })]))[0].error?.code, 'forbidden')
+})
+
+test("the creator of a chat cannot overwrite another member's photo", async (context) => {
+  const { host, peer, collectionId } = await startChat(context)
+  const photo = await pushPhoto(peer, collectionId)
+  assert.equal((await host.pushOps([createOp({ ...photo, updatedAt: 2000 })]))[0].error?.code, 'forbidden')
+})
+
+test("the creator of a chat cannot delete another member's photo", async (context) => {
+  const { host, peer, collectionId } = await startChat(context)
+  const { id } = await pushPhoto(peer, collectionId)
+  assert.equal((await host.pushOps([createDeleteOp({ entity: 'media', id, collectionId })]))[0].error?.code, 'forbidden')
+})
+
+test('a member can change and delete their own photo', async (context) => {
+  const { peer, collectionId } = await startChat(context)
+  const photo = await pushPhoto(peer, collectionId)
+  const results = await peer.pushOps([createOp({ ...photo, updatedAt: 2000 }), createDeleteOp({ entity: 'media', id: photo.id, collectionId })])
+  assert.deepEqual(results.map(({ status }) => status), ['applied', 'applied'])
 })
 
 test('a score above the range of the mode is refused', async (context) => {
