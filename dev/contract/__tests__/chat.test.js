@@ -52,6 +52,14 @@ describe.each(CONTRACT_SERVERS)('%s', (serverName, startServer) => {
     expect(await listBodies(nils, chatId)).toEqual(['One', 'Two', 'Three'])
   })
 
+  test('a larger limit extends the history with older messages', async () => {
+    const chatId = await startDirectChat(maja, nils)
+    for (const body of ['One', 'Two', 'Three', 'Four']) await maja.messages.sendMessage(chatId, { body })
+    await nils.sync.synchronize()
+    expect(await nils.messages.listMessages(chatId, { limit: 2 })).toMatchObject([{ body: 'Four' }, { body: 'Three' }])
+    expect(await nils.messages.listMessages(chatId, { limit: 3 })).toMatchObject([{ body: 'Four' }, { body: 'Three' }, { body: 'Two' }])
+  })
+
   test('a send without a connection is not queued', async () => {
     const chatId = await startDirectChat(maja, nils)
     maja.socket.disconnect()
