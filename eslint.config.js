@@ -27,7 +27,7 @@ const layerZones = LAYERS.map((layer, index) => ({
 
 export default [
   // Not read from .gitignore: neostandard drops a pattern's leading slash, which would exclude e2e/screenshots too.
-  { ignores: ['.expo', 'android', 'ios', 'dist', 'playwright-report', 'test-results', 'dev/public/sqlite', '**/*.d.ts'] },
+  { ignores: ['**/.expo', '**/dist', 'android', 'ios', 'playwright-report', 'test-results', 'dev/public/sqlite', '**/*.d.ts'] },
   // neostandard's own `ignores` exclude .js files from its JSX rules.
   ...neostandard().map(({ ignores, ...config }) => config),
   {
