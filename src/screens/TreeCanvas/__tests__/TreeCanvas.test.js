@@ -6,6 +6,7 @@ async function renderFamily (text, fieldsByName) {
   const device = await createSignedInDevice()
   const treeId = await saveFamily(device.library, text, fieldsByName)
   await renderScreen(`/tree/${treeId}`, device)
+  fireEvent(await screen.findByTestId('canvasArea'), 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } })
   return device.library
 }
 

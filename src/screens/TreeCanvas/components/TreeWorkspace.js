@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router'
 import { useMemo, useRef, useState } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { DotGrid } from '../../../components/trees/DotGrid.js'
 import { useTreeActions } from '../../../components/trees/useTreeActions.js'
 import { EmptyState, Header, IconButton, Screen } from '../../../components/ui/index.js'
@@ -26,7 +26,6 @@ export function TreeWorkspace ({ graph, canEdit }) {
   const router = useRouter()
   const openActionMenu = useActionMenu()
   const listTreeActions = useTreeActions(useGoBack())
-  const windowSize = useWindowDimensions()
   const canvasRef = useRef(null)
   const [size, setSize] = useState(null)
   const [selectedId, setSelectedId] = useState(null)
@@ -77,16 +76,15 @@ export function TreeWorkspace ({ graph, canEdit }) {
 
   return (
     <Screen header={<Header title={tree.name} trailing={canEdit && <IconButton icon='ellipsis-horizontal' label='Tree options' onPress={openTreeMenu} />} />}>
-      <View onLayout={({ nativeEvent: { layout: { width, height } } }) => width > 0 && setSize({ width, height })} style={styles.area}>
+      <View testID='canvasArea' onLayout={({ nativeEvent: { layout: { width, height } } }) => width > 0 && setSize({ width, height })} style={styles.area}>
         <DotGrid />
         {hasPeople
-          ? (
+          ? size && (
             <Canvas
-              key={size ? 'measured' : 'estimated'}
               ref={canvasRef}
               layout={layout}
               peopleById={peopleById}
-              size={size ?? windowSize}
+              size={size}
               startPersonIds={[tree.rootPersonId, people.find((person) => person.isSelf)?.id]}
               selectedId={selectedPerson?.id}
               canEdit={canEdit}
@@ -94,7 +92,7 @@ export function TreeWorkspace ({ graph, canEdit }) {
               onLongPress={(personId) => openPersonMenu(peopleById.get(personId))}
               onDrop={handleDrop}
             />
-            )
+          )
           : (
             <EmptyState
               icon='git-network'
@@ -108,7 +106,7 @@ export function TreeWorkspace ({ graph, canEdit }) {
           hint={canEdit && getHint(graph)}
           onUndo={changes.undoChange}
           onFind={hasPeople && (() => openSheet({ name: 'find' }))}
-          onFit={hasPeople && (() => canvasRef.current.fitTree())}
+          onFit={hasPeople && (() => canvasRef.current?.fitTree())}
         >
           {selectedPerson
             ? (
