@@ -90,6 +90,16 @@ describe.each(CONTRACT_SERVERS)('%s', (serverName, startServer) => {
     expect(await nils.messages.listMessages(chatId)).toMatchObject([{ media: [{ kind: 'photo' }] }])
   })
 
+  test("a photo returns after the chat's creator deletes the other member's", async () => {
+    const chatId = await startDirectChat(maja, nils)
+    const draft = await nils.media.createDraft(await createPhotoAsset(nils))
+    await nils.messages.sendMessage(chatId, { media: [draft] })
+    await synchronizeAll(nils, maja)
+    await maja.media.deleteMedia(draft.id)
+    await maja.sync.synchronize()
+    expect(await maja.messages.listMessages(chatId)).toMatchObject([{ media: [{ id: draft.id }] }])
+  })
+
   test("a stranger's chat stays a request", async () => {
     await maja.chats.openDirectChat(getEmail(nils))
     await nils.sync.synchronize()
