@@ -58,10 +58,12 @@ export async function saveImport ({ records, people, trees, media, createId }, p
     for (const draftPerson of draftPeople) {
       const match = matches.find(({ id }) => id === draftPerson.match?.id)
       const id = match?.id ?? createId()
-      const [personEdit, ...noteEdits] = await people.createPersonEdits(id, match ? { ...match, ...getMissingValues(draftPerson, match) } : draftPerson, match)
-      edits.push({ ...personEdit, collectionId: builder?.collectionId }, ...noteEdits)
+      const personEdits = await people.createPersonEdits(id, match ? { ...match, ...getMissingValues(draftPerson, match) } : draftPerson, match)
+      // A PersonNote stays in the vault, and a read-only match has no Person edit.
+      edits.push(...personEdits.map((edit) => edit.entity === 'person' ? { ...edit, collectionId: builder?.collectionId } : edit))
       personIdsByDraftId.set(draftPerson.id, id)
-      if (draftPerson.photoUri && !match?.coverMediaId) portraitsToAdd.push(draftPerson)
+      const acceptsPortrait = !match || (match.canEdit && !match.coverMediaId)
+      if (draftPerson.photoUri && acceptsPortrait) portraitsToAdd.push(draftPerson)
     }
     await records.commit(edits)
     result.matchedCount += matches.length

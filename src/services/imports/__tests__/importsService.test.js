@@ -1,6 +1,8 @@
 import { createFakeServer } from '../../../../dev/fakeServer/index.js'
+import { createPhotoAsset } from '../../../../dev/testing/createAssets.js'
 import { signUpDevice } from '../../../../dev/testing/createTestDevice.js'
 import { FAMILY_LINES, createGedcomText } from '../../../../dev/testing/gedcomFiles.js'
+import { addMember } from '../../../../dev/testing/sharing.js'
 import { importGedcom } from '../../../domain/gedcom/importGedcom.js'
 import { withOpenFile } from '../../media/fileStore.js'
 
@@ -77,4 +79,38 @@ test('shares a file whose people all match the library', async () => {
   await library.imports.shareGedcom((await importLines(library, createNamesakeLines(2))).treeId)
   const { people } = await library.imports.addMatches(importGedcom(sharedBytes))
   expect(people.map(({ match }) => match?.name)).toEqual(['Anna', 'Anna'])
+})
+
+describe('with a match that the user can only view', () => {
+  let viewer
+  let match
+
+  beforeEach(async () => {
+    const server = createFakeServer()
+    const { library: owner } = await signUpDevice(server)
+    viewer = (await signUpDevice(server)).library
+    const { treeId } = await owner.imports.saveImport({ people: [{ id: 'a', name: 'Ida' }], relations: [], tree: { name: 'Ek' } })
+    await addMember(owner, await owner.collections.shareTree(treeId), viewer, 'viewer')
+    await viewer.sync.synchronize();
+    [match] = await viewer.people.listPeople()
+  })
+
+  test('saves the other people', async () => {
+    const people = [{ id: 'a', name: 'Ida', match }, { id: 'b', name: 'Bo' }]
+    expect(await viewer.imports.saveImport({ people, relations: [], tree: null })).toMatchObject({ addedCount: 1, matchedCount: 1 })
+  })
+
+  test('leaves out the portrait', async () => {
+    const people = [{ id: 'a', name: 'Ida', notes: 'Mine', photoUri: (await createPhotoAsset(viewer)).uri, match }]
+    await viewer.imports.saveImport({ people, relations: [], tree: null })
+    expect(await viewer.people.getPerson(match.id)).toMatchObject({ portrait: null })
+  })
+
+  test('keeps the notes in the vault when the tree is shared', async () => {
+    const { treeId } = await viewer.imports.saveImport({ people: [{ id: 'b', name: 'Bo' }], relations: [], tree: { name: 'Berg' } })
+    await viewer.collections.shareTree(treeId)
+    await viewer.sync.synchronize()
+    await viewer.imports.saveImport({ people: [{ id: 'a', name: 'Ida', notes: 'Mine', match }], relations: [], tree: { id: treeId } })
+    expect(await viewer.records.list('personNote')).toMatchObject([{ notes: 'Mine', collectionId: null }])
+  })
 })
