@@ -1,8 +1,8 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system'
 import { KinleafError } from '../domain/errors.js'
 
-/** Where Expo's pickers, recorder, printer and image tools leave plaintext copies, inside the cache directory. */
-const LIBRARY_CACHE_NAMES = ['ImagePicker', 'ImageManipulator', 'VideoThumbnails', 'ExpoAudio', 'Audio', 'DocumentPicker', 'Print']
+/** Where Expo's pickers, recorder, printer, contacts and image tools leave plaintext copies, inside the cache directory. */
+const LIBRARY_CACHE_NAMES = ['ImagePicker', 'ImageManipulator', 'VideoThumbnails', 'ExpoAudio', 'Audio', 'DocumentPicker', 'Print', 'Contacts']
 const MIN_FREE_BYTE_COUNT = 10e6
 
 const getDirectory = (name) => new Directory(name === 'media' ? Paths.document : Paths.cache, name)
