@@ -100,6 +100,14 @@ describe.each(CONTRACT_SERVERS)('%s', (serverName, startServer) => {
     expect(await maja.messages.listMessages(chatId)).toMatchObject([{ media: [{ id: draft.id }] }])
   })
 
+  test("the chat's creator is not offered the deletion of the other member's photo", async () => {
+    const chatId = await startDirectChat(maja, nils)
+    await nils.messages.sendMessage(chatId, { media: [await nils.media.createDraft(await createPhotoAsset(nils))] })
+    await synchronizeAll(nils, maja)
+    const [{ media }] = await maja.messages.listMessages(chatId)
+    expect(await maja.access.addAccess('media', media)).toMatchObject([{ canDelete: false }])
+  })
+
   test("a stranger's chat stays a request", async () => {
     await maja.chats.openDirectChat(getEmail(nils))
     await nils.sync.synchronize()

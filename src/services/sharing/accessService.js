@@ -25,11 +25,14 @@ export function createAccessService ({ database, directory, userId }) {
       return records.map((record) => {
         const canWrite = (action) => listWritableCopies(copiesById.get(record.id), action, { userId, getRole: directory.getRole }).length > 0
         const collections = collectionIdsById.get(record.id).flatMap((id) => directory.getCollection(id) ?? [])
+        const isOwn = record.ownerId === userId
+        // In a chat, not even its creator may delete another member's record.
+        const isInChat = directory.getCollection(record.collectionId)?.kind === 'chat'
         return {
           ...record,
-          isOwn: record.ownerId === userId,
+          isOwn,
           canEdit: canWrite('edit'),
-          canDelete: canWrite('delete'),
+          canDelete: canWrite('delete') && (isOwn || !isInChat),
           collections: collections.map(({ id, details }) => ({ id, name: details.name }))
         }
       })
