@@ -19,9 +19,9 @@ const getPosition = ({ x, y, w, h }) => ({ left: formatPercentage(x), top: forma
 export function BoxedPhoto ({ photo, faces, isDrawing, onDraw, onPressFace }) {
   const { spacing } = useTheme()
   const styles = useStyles(createStyles)
-  const window = useWindowDimensions()
-  const maxHeight = window.height * (isDrawing ? MAX_DRAWING_HEIGHT_FRACTION : MAX_HEIGHT_FRACTION)
-  const scale = Math.min((window.width - 2 * spacing.gutter) / photo.width, maxHeight / photo.height)
+  const windowSize = useWindowDimensions()
+  const maxHeight = windowSize.height * (isDrawing ? MAX_DRAWING_HEIGHT_FRACTION : MAX_HEIGHT_FRACTION)
+  const scale = Math.min((windowSize.width - 2 * spacing.gutter) / photo.width, maxHeight / photo.height)
   const size = { width: photo.width * scale, height: photo.height * scale }
   return (
     <View style={[styles.photo, size]}>
